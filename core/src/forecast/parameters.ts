@@ -3,27 +3,27 @@
 
 export const STRENGTH = {
   founderSpread: 0.21,
-  newcomerSpread: 0.13,
-  yearlyDrift: 0.06,
+  newcomerSpread: 0.14,
+  yearlyDrift: 0.065,
 };
-export const FORM = { spread: 0.08, halfLifeDays: 50 };
-export const TEMPO = { spread: 0.11, halfLifeDays: 400 };
+export const FORM = { spread: 0.07, halfLifeDays: 60 };
+export const TEMPO = { spread: 0.11, halfLifeDays: 300 };
 
-export const SCORING = { mean: 0.27, spread: 0.1, yearlyDrift: 0.02 };
+export const SCORING = { mean: 0.25, spread: 0.1, yearlyDrift: 0.01 };
 export const HOME_ADVANTAGE = { mean: 0.14, spread: 0.02, yearlyDrift: 0.013 };
 export const STANDARD = { mean: 0, spread: 0.25, yearlyDrift: 0.02 };
 
 export const NEWCOMER = {
-  strength: -0.16,
-  judgedAfterResults: 30,
-  learningRate: 0.1,
+  strength: -0.12,
+  judgedAfterResults: 10,
+  learningRate: 0.3,
 };
 export const ABSENCE = {
   playingDays: 180,
   longestBreakDays: 14,
   strengthKept: 0.3,
 };
-export const DIVISION = { longestTenure: 20 };
-export const GOALS = { mostCounted: 7, lowScoreShift: 0.07 };
+export const DIVISION = { longestTenure: 25 };
+export const GOALS = { mostCounted: 9, lowScoreShift: 0.09 };
 
 export const FEWEST_RESULTS = 5;
