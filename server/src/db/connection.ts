@@ -6,6 +6,7 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 
 const CONNECT_TIMEOUT_MS = 3000;
+const SILENCE_ALLOWANCE_MS = 1000;
 
 // A day has no zone, but pg would read it as local midnight.
 pg.types.setTypeParser(pg.types.builtins.DATE, (day) => day);
@@ -24,6 +25,14 @@ export function openDatabase(url: string, options?: pg.PoolConfig): Database {
     .on("error", ignore)
     .on("connect", (client) => client.on("error", ignore));
   return drizzle({ client: pool, casing: "snake_case" });
+}
+
+/** The server cancels a slow statement. If it has gone silent, the client gives up soon after. */
+export function timeLimit(milliseconds: number): pg.PoolConfig {
+  return {
+    statement_timeout: milliseconds,
+    query_timeout: milliseconds + SILENCE_ALLOWANCE_MS,
+  };
 }
 
 /** The same server and login, and another of its databases. */
