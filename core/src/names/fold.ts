@@ -1,3 +1,5 @@
+import { compareText } from "../rules/collections";
+
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_SPELLINGS: Record<string, string> = {
   ø: "o",
@@ -33,4 +35,15 @@ export function foldName(name: string): string {
 
 export function foldedWords(name: string): string[] {
   return foldName(name).split(" ").filter(Boolean);
+}
+
+/** Alphabetical order that ignores case and accents: Évian comes before Zwolle. */
+export function sortByName<Item>(
+  items: readonly Item[],
+  nameOf: (item: Item) => string,
+): Item[] {
+  return items
+    .map((item) => ({ item, name: foldName(nameOf(item)) }))
+    .sort((a, b) => compareText(a.name, b.name))
+    .map(({ item }) => item);
 }
