@@ -1,3 +1,4 @@
+import { sumBy } from "../rules/collections";
 import { verdictOf, type Chances, type Verdict } from "./scoreGrid";
 
 /** What was forecast for a match, and how it ended. */
@@ -16,8 +17,7 @@ export function rankedProbabilityScore({ chances, verdict }: Settled): number {
 }
 
 export function meanScore(forecasts: readonly Settled[]): number {
-  const scores = forecasts.map(rankedProbabilityScore);
-  return scores.reduce((sum, score) => sum + score, 0) / scores.length;
+  return sumBy(forecasts, rankedProbabilityScore) / forecasts.length;
 }
 
 /** The favourite is the side more likely to win, so a draw counts against it. */

@@ -1,3 +1,5 @@
+import { sumBy } from "../rules/collections";
+
 /** A normally distributed belief about one number. */
 export interface Estimate {
   mean: number;
@@ -39,12 +41,8 @@ export function faded(
   };
 }
 
-function total(parts: Estimate[], field: keyof Estimate): number {
-  return parts.reduce((sum, part) => sum + part[field], 0);
-}
-
 export function meanOf({ plus, minus }: Sum): number {
-  return total(plus, "mean") - total(minus, "mean");
+  return sumBy(plus, ({ mean }) => mean) - sumBy(minus, ({ mean }) => mean);
 }
 
 /**
@@ -57,7 +55,7 @@ export function correct(
   surprise: number,
   noise: number,
 ): void {
-  const variance = total(plus, "variance") + total(minus, "variance");
+  const variance = sumBy([...plus, ...minus], (part) => part.variance);
   const move = (part: Estimate, direction: number) => {
     const gain = part.variance / (1 + noise * variance);
     part.mean += direction * gain * surprise;

@@ -39,11 +39,13 @@ export function newLeague(id: string, day: number): LeagueRating {
 export function agedLeague(league: LeagueRating, day: number): LeagueRating {
   const days = Math.max(0, day - league.day);
   return {
-    ...league,
+    id: league.id,
     day,
     scoring: drifted(league.scoring, days, SCORING),
     homeAdvantage: drifted(league.homeAdvantage, days, HOME_ADVANTAGE),
     standard: drifted(league.standard, days, STANDARD),
+    outsideResults: league.outsideResults,
+    newcomerStrength: league.newcomerStrength,
     playingDays: league.playingDays + Math.min(days, ABSENCE.longestBreakDays),
   };
 }

@@ -1,13 +1,7 @@
 import type { Result } from "../rules/result";
 import type { Score } from "../rules/timeline";
-import {
-  agedClub,
-  arrivingClub,
-  countResult,
-  missedASeason,
-  type ClubRating,
-  type Contender,
-} from "./clubRating";
+import { advanceCareer, seasonPassedSince } from "./career";
+import { agedClub, arrivingClub, type ClubRating } from "./clubRating";
 import { correct, meanOf, type Sum } from "./estimate";
 import { agedLeague, newLeague, type LeagueRating } from "./leagueRating";
 import { FEWEST_RESULTS, GOALS } from "./parameters";
@@ -34,7 +28,13 @@ export interface Outlook {
   hasEnoughResults: boolean;
 }
 
-/** Copies of the ratings that bear on a fixture, as of its day. */
+/** A club, and the division that its strength is measured from. */
+interface Contender {
+  club: ClubRating;
+  division: LeagueRating;
+}
+
+/** The ratings that bear on a fixture, as of its day. */
 interface Matchup {
   league: LeagueRating;
   home: Contender;
@@ -47,8 +47,8 @@ function contenderIn(
   { clubs, leagues }: Ratings,
 ): Contender {
   const club = clubs.get(teamId);
-  const division = club && leagues.get(club.divisionId);
-  if (!division || missedASeason(division, club.lastSeen)) {
+  const division = club && leagues.get(club.career.divisionId);
+  if (!division || seasonPassedSince(club.career.lastSeen, division)) {
     return { club: arrivingClub(league, club), division: league };
   }
   return {
@@ -125,7 +125,7 @@ export function learn(ratings: Ratings, result: DatedResult): void {
 
   for (const contender of [home, away]) {
     if (spansDivisions(matchup)) contender.division.outsideResults++;
-    countResult(contender, league);
+    advanceCareer(contender, league);
   }
   ratings.leagues.set(league.id, league);
   ratings.clubs.set(result.homeTeamId, home.club);

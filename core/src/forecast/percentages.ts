@@ -31,9 +31,12 @@ export function inPercentages(
 ): Pick<GivenForecast, "chances" | "scores"> {
   return {
     chances: wholePercentages(chancesOf(grid)),
-    scores: likeliestScores(grid, SCORES_SHOWN).map((score) => ({
-      ...score,
-      chance: Math.round(grid(score) * 100),
-    })),
+    scores: likeliestScores(grid, SCORES_SHOWN).map(
+      ({ home, away, chance }) => ({
+        home,
+        away,
+        chance: Math.round(chance * 100),
+      }),
+    ),
   };
 }

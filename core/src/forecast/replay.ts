@@ -1,4 +1,4 @@
-import { groupBy } from "./groupBy";
+import { compareText, groupBy } from "../rules/collections";
 import { Groups } from "./groups";
 import { learn, outlookFor, type DatedResult, type Ratings } from "./model";
 import { chancesOf, verdictOf, type Chances, type Verdict } from "./scoreGrid";
@@ -19,15 +19,13 @@ export interface Replay {
   groups: Groups;
 }
 
-const byId = (a: string, b: string) => Number(a > b) - Number(a < b);
-
 // Every tie is broken, so that the order in which results come changes nothing.
 function byOrderOfPlay(a: DatedResult, b: DatedResult): number {
   return (
     a.day - b.day ||
-    byId(a.homeTeamId, b.homeTeamId) ||
-    byId(a.awayTeamId, b.awayTeamId) ||
-    byId(a.leagueId, b.leagueId) ||
+    compareText(a.homeTeamId, b.homeTeamId) ||
+    compareText(a.awayTeamId, b.awayTeamId) ||
+    compareText(a.leagueId, b.leagueId) ||
     a.homeScore - b.homeScore ||
     a.awayScore - b.awayScore
   );

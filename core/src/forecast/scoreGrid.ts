@@ -2,11 +2,12 @@ import type { Score } from "../rules/timeline";
 import { GOALS } from "./parameters";
 
 /** The chance of each score. Every probability in a forecast is read from it. */
-export type ScoreGrid = (score: Score) => number;
+export type ScoreGrid = (home: number, away: number) => number;
+export type LikelyScore = Score & { chance: number };
 export type Verdict = "home" | "draw" | "away";
 export type Chances = Record<Verdict, number>;
 
-const MOST_GOALS = 12;
+const MOST_GOALS = 10;
 const GOAL_COUNTS = Array.from({ length: MOST_GOALS + 1 }, (_, goals) => goals);
 const SCORES = GOAL_COUNTS.flatMap((home) =>
   GOAL_COUNTS.map((away): Score => ({ home, away })),
@@ -37,7 +38,7 @@ export function scoreGrid(expected: Score): ScoreGrid {
     independent(1, 0),
     independent(0, 1),
   );
-  return ({ home, away }) => {
+  return (home, away) => {
     const chance = independent(home, away);
     if (home > 1 || away > 1) return chance;
     return home === away ? chance + shift : chance - shift;
@@ -49,28 +50,28 @@ export function verdictOf({ home, away }: Score): Verdict {
   return home > away ? "home" : "away";
 }
 
-const scoresOf = (verdict: Verdict) =>
-  SCORES.filter((score) => verdictOf(score) === verdict);
-const HOME_WINS = scoresOf("home");
-const DRAWS = scoresOf("draw");
-const AWAY_WINS = scoresOf("away");
-
 export function chancesOf(grid: ScoreGrid): Chances {
-  const chanceOfAny = (scores: Score[]) =>
-    scores.reduce((sum, score) => sum + grid(score), 0);
-  return {
-    home: chanceOfAny(HOME_WINS),
-    draw: chanceOfAny(DRAWS),
-    away: chanceOfAny(AWAY_WINS),
-  };
+  const chances = { home: 0, draw: 0, away: 0 };
+  for (let more = 0; more <= MOST_GOALS; more++) {
+    chances.draw += grid(more, more);
+    for (let fewer = 0; fewer < more; fewer++) {
+      chances.home += grid(more, fewer);
+      chances.away += grid(fewer, more);
+    }
+  }
+  return chances;
 }
 
 /** Likeliest first. Picking a few is much quicker than sorting the grid. */
-export function likeliestScores(grid: ScoreGrid, count: number): Score[] {
-  const likeliest: Score[] = [];
-  while (likeliest.length < count) {
-    const rest = SCORES.filter((score) => !likeliest.includes(score));
-    likeliest.push(rest.reduce((a, b) => (grid(b) > grid(a) ? b : a)));
-  }
-  return likeliest;
+export function likeliestScores(grid: ScoreGrid, count: number): LikelyScore[] {
+  let rest = SCORES.map(({ home, away }) => ({
+    home,
+    away,
+    chance: grid(home, away),
+  }));
+  return Array.from({ length: count }, () => {
+    const likeliest = rest.reduce((a, b) => (b.chance > a.chance ? b : a));
+    rest = rest.filter((score) => score !== likeliest);
+    return likeliest;
+  });
 }

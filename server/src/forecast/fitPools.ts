@@ -1,7 +1,7 @@
 import { recordOf } from "@centrespot/core/forecast/accuracy";
-import { groupBy } from "@centrespot/core/forecast/groupBy";
 import { Groups } from "@centrespot/core/forecast/groups";
 import { replay } from "@centrespot/core/forecast/replay";
+import { groupBy } from "@centrespot/core/rules/collections";
 import type {
   clubRatings,
   leagueRatings,
@@ -31,7 +31,6 @@ function fitPool(poolId: string, results: SeasonResult[]): FittedPool {
       teamId,
       poolId,
       groupId: groups.groupOf(teamId),
-      leagueIds: [rating.divisionId],
       rating,
     })),
   };

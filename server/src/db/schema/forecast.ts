@@ -1,7 +1,7 @@
 import type { ClubRating } from "@centrespot/core/forecast/clubRating";
 import type { LeagueRating } from "@centrespot/core/forecast/leagueRating";
-import { index, integer, jsonb, pgTable } from "drizzle-orm/pg-core";
-import { key, names } from "../columns";
+import { index, integer, json, jsonb, pgTable } from "drizzle-orm/pg-core";
+import { key } from "../columns";
 import { leagues } from "./competitions";
 import { teams } from "./teams";
 
@@ -9,7 +9,7 @@ import { teams } from "./teams";
 export const ratingPools = pgTable("rating_pools", {
   id: key().primaryKey(),
   // Not references: a removed season must still lead to the pool that it was in.
-  seasonIds: names(),
+  seasonIds: jsonb().$type<string[]>().notNull(),
 });
 
 const poolKey = () =>
@@ -24,7 +24,8 @@ export const leagueRatings = pgTable(
       .primaryKey()
       .references(() => leagues.id, { onDelete: "cascade" }),
     poolId: poolKey(),
-    rating: jsonb().$type<LeagueRating>().notNull(),
+    rating: json().$type<LeagueRating>().notNull(),
+    // The record of the forecasts that would have been given in this league.
     matches: integer().notNull(),
     favouriteWon: integer().notNull(),
   },
@@ -40,8 +41,7 @@ export const clubRatings = pgTable(
     poolId: poolKey(),
     // The same for two clubs only when a chain of results connects them.
     groupId: key().notNull(),
-    leagueIds: names(),
-    rating: jsonb().$type<ClubRating>().notNull(),
+    rating: json().$type<ClubRating>().notNull(),
   },
   (table) => [index().on(table.poolId)],
 );
