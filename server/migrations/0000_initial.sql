@@ -115,14 +115,13 @@ CREATE TABLE "club_ratings" (
 	"team_id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"pool_id" text COLLATE "C" NOT NULL,
 	"group_id" text COLLATE "C" NOT NULL,
-	"league_ids" jsonb NOT NULL,
-	"rating" jsonb NOT NULL
+	"rating" json NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "league_ratings" (
 	"league_id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"pool_id" text COLLATE "C" NOT NULL,
-	"rating" jsonb NOT NULL,
+	"rating" json NOT NULL,
 	"matches" integer NOT NULL,
 	"favourite_won" integer NOT NULL
 );
@@ -139,6 +138,7 @@ CREATE TABLE "highlights" (
 	"home_team" text NOT NULL,
 	"away_team" text NOT NULL,
 	"score" text,
+	"score_inferred" boolean DEFAULT false NOT NULL,
 	"thumbnail_url" text NOT NULL,
 	"video_url" text NOT NULL,
 	"duration_sec" integer NOT NULL,
@@ -176,6 +176,7 @@ CREATE TABLE "matches" (
 	"season_id" text COLLATE "C" NOT NULL,
 	"stage" text,
 	"matchday" smallint NOT NULL,
+	"matchday_inferred" boolean DEFAULT false NOT NULL,
 	"home_team_id" text COLLATE "C" NOT NULL,
 	"away_team_id" text COLLATE "C" NOT NULL,
 	"date" date,
@@ -202,6 +203,12 @@ CREATE TABLE "given_player_stats" (
 	"minutes" smallint,
 	"yellow" smallint,
 	"red" smallint
+);
+--> statement-breakpoint
+CREATE TABLE "player_names" (
+	"name" text COLLATE "C" NOT NULL,
+	"player_id" text COLLATE "C" NOT NULL,
+	CONSTRAINT "player_names_name_player_id_pk" PRIMARY KEY("name","player_id")
 );
 --> statement-breakpoint
 CREATE TABLE "players" (
@@ -275,6 +282,7 @@ ALTER TABLE "matches" ADD CONSTRAINT "matches_away_team_id_teams_id_fk" FOREIGN 
 ALTER TABLE "given_player_stats" ADD CONSTRAINT "given_player_stats_season_id_seasons_id_fk" FOREIGN KEY ("season_id") REFERENCES "public"."seasons"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "given_player_stats" ADD CONSTRAINT "given_player_stats_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "given_player_stats" ADD CONSTRAINT "given_player_stats_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "player_names" ADD CONSTRAINT "player_names_player_id_players_id_fk" FOREIGN KEY ("player_id") REFERENCES "public"."players"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "players" ADD CONSTRAINT "players_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "merged_teams" ADD CONSTRAINT "merged_teams_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "adjustments_season_id_index" ON "adjustments" USING btree ("season_id");--> statement-breakpoint
@@ -288,6 +296,7 @@ CREATE INDEX "club_ratings_pool_id_index" ON "club_ratings" USING btree ("pool_i
 CREATE INDEX "league_ratings_pool_id_index" ON "league_ratings" USING btree ("pool_id");--> statement-breakpoint
 CREATE INDEX "highlights_published_at_id_index" ON "highlights" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "highlights_match_id_index" ON "highlights" USING btree ("match_id");--> statement-breakpoint
+CREATE INDEX "highlights_video_url_index" ON "highlights" USING hash ("video_url");--> statement-breakpoint
 CREATE INDEX "matches_season_id_index" ON "matches" USING btree ("season_id");--> statement-breakpoint
 CREATE INDEX "matches_home_team_id_away_team_id_index" ON "matches" USING btree ("home_team_id","away_team_id");--> statement-breakpoint
 CREATE INDEX "matches_home_team_id_sort_at_index" ON "matches" USING btree ("home_team_id","sort_at");--> statement-breakpoint
