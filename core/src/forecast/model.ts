@@ -102,7 +102,7 @@ function expectedGoals(matchup: Matchup): Score {
 export function outlookFor(ratings: Ratings, fixture: Fixture): Outlook {
   const matchup = matchupOf(ratings, fixture);
   const isKnown = ({ club, division }: Contender) =>
-    club.results >= FEWEST_RESULTS &&
+    club.career.results >= FEWEST_RESULTS &&
     (!spansDivisions(matchup) || division.outsideResults >= FEWEST_RESULTS);
   return {
     grid: scoreGrid(expectedGoals(matchup)),
