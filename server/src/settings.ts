@@ -1,4 +1,4 @@
-import { statSync } from "node:fs";
+import { existsSync, statSync } from "node:fs";
 import { resolve } from "node:path";
 import { z } from "zod";
 import { CommandError } from "./commands/runCommand";
@@ -20,7 +20,7 @@ const Folder = z
   .string()
   .transform((path) => resolve(path))
   .refine(
-    (path) => statSync(path, { throwIfNoEntry: false })?.isDirectory(),
+    (path) => existsSync(path) && statSync(path).isDirectory(),
     "must be a folder that exists",
   );
 
@@ -43,7 +43,7 @@ const LOG_LEVELS = ["silent", "error", "warn", "info", "debug"] as const;
 const Settings = z.object({
   DATABASE_URL: z.string({ error: "must be PostgreSQL's address" }),
   DATABASE_POOL_SIZE: wholeNumber(1, 1000).default(10),
-  STATEMENT_TIMEOUT_MS: wholeNumber(1).default(5000),
+  DATABASE_TIMEOUT_MS: wholeNumber(1).default(4000),
   HOST: Host.default("0.0.0.0"),
   PORT: Port.default(4000),
   METRICS_HOST: Host.default("127.0.0.1"),

@@ -27,10 +27,12 @@ export function openDatabase(url: string, options?: pg.PoolConfig): Database {
   return drizzle({ client: pool, casing: "snake_case" });
 }
 
-/** The server cancels a slow statement. If it has gone silent, the client gives up soon after. */
+/** Limits the wait for a connection, and then the statement. */
 export function timeLimit(milliseconds: number): pg.PoolConfig {
   return {
+    connectionTimeoutMillis: milliseconds,
     statement_timeout: milliseconds,
+    // A server that has gone silent cancels nothing, so the client keeps time too.
     query_timeout: milliseconds + SILENCE_ALLOWANCE_MS,
   };
 }

@@ -7,8 +7,9 @@ export const TEST_SETTINGS = {
   HOST: "127.0.0.1",
   PORT: "0",
   DATABASE_POOL_SIZE: "3",
-  STATEMENT_TIMEOUT_MS: "120000",
+  DATABASE_TIMEOUT_MS: "120000",
   MAX_EVENT_LOOP_DELAY_MS: "0",
+  DRAIN_MS: "0",
 };
 
 /** The service in this process, listening, on a database that the caller provides. */
@@ -16,7 +17,6 @@ export async function startApp(environment: NodeJS.ProcessEnv) {
   const settings = readSettings({
     ...TEST_SETTINGS,
     LOG_LEVEL: "error",
-    DRAIN_MS: "0",
     ...environment,
   });
   const app = await buildApp(settings);

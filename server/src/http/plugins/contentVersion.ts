@@ -15,7 +15,7 @@ export const contentVersion = plugin<Settings>((app, settings, done) => {
   // Its own connection, so that no queue of fans' queries delays news of an import.
   const db = openDatabase(settings.DATABASE_URL, {
     max: 1,
-    ...timeLimit(settings.STATEMENT_TIMEOUT_MS),
+    ...timeLimit(settings.DATABASE_TIMEOUT_MS),
   });
   const gauge = new Gauge({
     name: "content_version",

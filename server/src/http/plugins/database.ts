@@ -12,7 +12,7 @@ declare module "fastify" {
 export const database = plugin<Settings>((app, settings, done) => {
   const db = openDatabase(settings.DATABASE_URL, {
     max: settings.DATABASE_POOL_SIZE,
-    ...timeLimit(settings.STATEMENT_TIMEOUT_MS),
+    ...timeLimit(settings.DATABASE_TIMEOUT_MS),
   });
   app.decorate("db", db);
   app.addHook("onClose", () => db.$client.end());

@@ -35,7 +35,8 @@ function refusalFor(err: FastifyError, req: FastifyRequest) {
 }
 
 export function sendError(
-  error: FastifyError,
+  // The file server's errors bring headers, such as a 416's Content-Range.
+  error: FastifyError & { headers?: Record<string, string> },
   request: FastifyRequest,
   reply: FastifyReply,
 ): void {
@@ -45,7 +46,7 @@ export function sendError(
   }
   reply
     .code(statusCode)
-    .header("cache-control", "no-store")
+    .headers({ ...error.headers, "cache-control": "no-store" })
     .send({
       statusCode,
       error: STATUS_CODES[statusCode] ?? "Error",
