@@ -3,17 +3,20 @@ import type {
   MatchInSeason,
   MatchStatus,
 } from "@centrespot/core/records/match";
-import { sql } from "drizzle-orm";
+import { sql, type SQLWrapper } from "drizzle-orm";
 import { seasons } from "../db/schema/competitions";
 import { matches } from "../db/schema/matches";
 import { teams } from "../db/schema/teams";
 import { jsonArray, jsonObject } from "./sql/json";
 import { presentTeamId } from "./sql/lookups";
 import { matchFields, matchInSeason } from "./sql/matchFields";
-import { prepare } from "./sql/prepare";
+import { prepare, unseenByPlanner } from "./sql/prepare";
 
 const { id, seasonId, homeTeamId, awayTeamId, status, sortAt, matchday } =
   matches;
+
+const hasStatusIn = (statuses: SQLWrapper) =>
+  sql`${status} = any(${unseenByPlanner(statuses, "text[]")})`;
 
 export const readSeasonMatches = prepare<
   { seasonId: string; statuses: MatchStatus[] },
@@ -22,7 +25,7 @@ export const readSeasonMatches = prepare<
   const list = jsonArray(
     jsonObject<Match>(matchFields),
     sql`from ${matches}
-        where ${seasonId} = ${seasons.id} and ${status} = any(${param("statuses")})
+        where ${seasonId} = ${seasons.id} and ${hasStatusIn(param("statuses"))}
         order by ${sortAt}, ${matchday}, ${id}`,
   );
   return sql`select ${list} from ${seasons} where ${seasons.id} = ${param("seasonId")}`;
@@ -36,7 +39,7 @@ export const readMeetings = prepare<
     matchInSeason,
     sql`from ${matches}
         where (${homeTeamId}, ${awayTeamId}) in ((a.id, b.id), (b.id, a.id))
-          and ${status} = any(${param("statuses")})
+          and ${hasStatusIn(param("statuses"))}
         order by ${sortAt} desc, ${matchday} desc, ${id} desc`,
   );
   return sql`
