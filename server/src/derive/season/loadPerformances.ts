@@ -1,9 +1,7 @@
 import { groupBy } from "@centrespot/core/rules/collections";
+import { withGivenFigures } from "@centrespot/core/rules/givenFigures";
 import type { Performance } from "@centrespot/core/rules/performance";
-import {
-  seasonPerformances,
-  withGivenFigures,
-} from "@centrespot/core/rules/playerFigures";
+import { seasonPerformances } from "@centrespot/core/rules/playerFigures";
 import { hasResult } from "@centrespot/core/rules/result";
 import { isAnyOf } from "../../db/bulk";
 import type { Transaction } from "../../db/connection";
