@@ -30,46 +30,48 @@ const BLUE = { color: "#1553b5", trim: "#ffffff" };
 const YELLOW = { color: "#fdd500", trim: "#161616" };
 const WHITE = { color: "#ffffff", trim: "#14306b" };
 
-export const MOVES: Move[] = [
-  {
-    name: "cross",
-    attackers: RED,
-    defenders: WHITE,
-    light: "day",
-    passes: [
-      { from: [-50, -4], to: [-41, 0], loft: 0 },
-      { from: [-34, 11], to: [-30, 12], loft: 0 },
-      { from: [-18, 25], to: [-6, 21], loft: 3.5 },
-    ],
-    shot: { from: [-10, -1], to: [-9, -1], loft: 0.3 },
-    target: [1.6, -2.9, 1.6],
-  },
-  {
-    name: "through-ball",
-    attackers: BLUE,
-    defenders: WHITE,
-    light: "night",
-    passes: [
-      { from: [-56, 14], to: [-47, 11], loft: 0 },
-      { from: [-43, -3], to: [-39, -5], loft: 0 },
-      { from: [-35, 8], to: [-30, 6], loft: 0 },
-    ],
-    shot: { from: [-18, -7], to: [-10, -5], loft: 0.2 },
-    target: [1.6, 3, 0.4],
-  },
-  {
-    name: "long-shot",
-    attackers: YELLOW,
-    defenders: RED,
-    light: "day",
-    passes: [
-      { from: [-52, 16], to: [-44, 14], loft: 5 },
-      { from: [-26, -20], to: [-14, -17], loft: 0 },
-    ],
-    shot: { from: [-23, -4], to: [-18, 0], loft: 1.4 },
-    target: [1.6, 3, 2],
-  },
-];
+export const CROSS: Move = {
+  name: "cross",
+  attackers: RED,
+  defenders: WHITE,
+  light: "day",
+  passes: [
+    { from: [-50, -4], to: [-41, 0], loft: 0 },
+    { from: [-34, 11], to: [-30, 12], loft: 0 },
+    { from: [-18, 25], to: [-6, 21], loft: 3.5 },
+  ],
+  shot: { from: [-10, -1], to: [-9, -1], loft: 0.3 },
+  target: [1.6, -2.9, 1.6],
+};
+
+const THROUGH_BALL: Move = {
+  name: "through-ball",
+  attackers: BLUE,
+  defenders: WHITE,
+  light: "night",
+  passes: [
+    { from: [-56, 14], to: [-47, 11], loft: 0 },
+    { from: [-43, -3], to: [-39, -5], loft: 0 },
+    { from: [-35, 8], to: [-30, 6], loft: 0 },
+  ],
+  shot: { from: [-18, -7], to: [-10, -5], loft: 0.2 },
+  target: [1.6, 3, 0.4],
+};
+
+const LONG_SHOT: Move = {
+  name: "long-shot",
+  attackers: YELLOW,
+  defenders: RED,
+  light: "day",
+  passes: [
+    { from: [-52, 16], to: [-44, 14], loft: 5 },
+    { from: [-26, -20], to: [-14, -17], loft: 0 },
+  ],
+  shot: { from: [-23, -4], to: [-18, 0], loft: 1.4 },
+  target: [1.6, 3, 2],
+};
+
+export const MOVES = [CROSS, THROUGH_BALL, LONG_SHOT];
 
 const METRES_PER_SECOND = { dribble: 6, pass: 16 };
 const CELEBRATION_SECONDS = 3;
