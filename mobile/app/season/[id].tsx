@@ -1,0 +1,90 @@
+import { Loaded } from "components/Loaded";
+import { DetailScreen } from "components/Screen/DetailScreen";
+import { Page } from "components/Screen/Page";
+import { SeasonLeaders } from "components/Seasons/SeasonLeaders";
+import { Fixtures, Results } from "components/Seasons/SeasonMatches";
+import { Standings } from "components/Seasons/Standings";
+import { Segments } from "components/Segments";
+import { MatchesSkeleton, RowsSkeleton } from "components/Skeletons/shapes";
+import { SPACE } from "constants/theme";
+import { useLocalSearchParams } from "expo-router";
+import { useSeason, type SeasonPage } from "hooks/Seasons/useSeason";
+import { useColumn } from "hooks/useColumn";
+import { useState } from "react";
+import { View } from "react-native";
+import { useSurfaces } from "styles/surfaces";
+
+const PAGES = [
+  { value: "standings", label: "Standings" },
+  { value: "results", label: "Results" },
+  { value: "fixtures", label: "Fixtures" },
+  { value: "leaders", label: "Leaders" },
+] as const;
+
+const rowsSkeleton = (
+  <Page>
+    <RowsSkeleton />
+  </Page>
+);
+const matchesSkeleton = (
+  <Page>
+    <MatchesSkeleton />
+  </Page>
+);
+
+export default function SeasonRoute() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const surfaces = useSurfaces();
+  const { gutter } = useColumn();
+  const [page, setPage] = useState<SeasonPage>("standings");
+  const { season, pages, table } = useSeason(id, page);
+
+  return (
+    <DetailScreen
+      title={
+        season.data
+          ? `${season.data.league.name} ${season.data.label}`
+          : "Season"
+      }
+      remotes={[season, pages[page]]}
+    >
+      <View
+        style={[
+          surfaces.ruleBelow,
+          { paddingHorizontal: gutter - SPACE.inner },
+        ]}
+      >
+        <Segments
+          label="Season pages"
+          options={PAGES}
+          value={page}
+          onChange={setPage}
+        />
+      </View>
+      <Loaded remote={season} skeleton={rowsSkeleton}>
+        {(detail) =>
+          ({
+            standings: <Standings season={detail} table={table} />,
+            results: (
+              <Loaded remote={pages.results} skeleton={matchesSkeleton}>
+                {(matches) => <Results season={detail} matches={matches} />}
+              </Loaded>
+            ),
+            fixtures: (
+              <Loaded remote={pages.fixtures} skeleton={matchesSkeleton}>
+                {(matches) => <Fixtures season={detail} matches={matches} />}
+              </Loaded>
+            ),
+            leaders: (
+              <Loaded remote={pages.leaders} skeleton={rowsSkeleton}>
+                {(leaders) => (
+                  <SeasonLeaders season={detail} leaders={leaders} />
+                )}
+              </Loaded>
+            ),
+          })[page]
+        }
+      </Loaded>
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,80 @@
+import { FlashList } from "@shopify/flash-list";
+import { SectionHeading } from "components/Section";
+import { SPACE } from "constants/theme";
+import { useScrollProps } from "hooks/useScrollProps";
+import type { ReactElement } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
+import type { Section } from "utils/sections";
+
+type Line<Item> = { id: string; title: string } | { id: string; item: Item };
+
+interface Props<Item> {
+  sections: readonly Section<Item>[];
+  renderItem: (item: Item) => ReactElement;
+  /** For ruled rows, which bring their own space. */
+  ruled?: boolean;
+  empty: ReactElement;
+  footer?: ReactElement | null;
+  onEndReached?: () => void;
+}
+
+function toLines<Item extends { id: string }>(
+  sections: readonly Section<Item>[],
+): Line<Item>[] {
+  return sections
+    .filter(({ items }) => items.length > 0)
+    .flatMap(({ title, items }) => [
+      { id: title, title },
+      ...items.map((item) => ({ id: item.id, item })),
+    ]);
+}
+
+/** A list of any length under headings. Only the rows near the screen are mounted. */
+export function GroupedList<Item extends { id: string }>({
+  sections,
+  renderItem,
+  ruled,
+  empty,
+  footer,
+  onEndReached,
+}: Props<Item>) {
+  const scroll = useScrollProps();
+  const lines = toLines(sections);
+  if (lines.length === 0) {
+    return (
+      <ScrollView {...scroll} contentContainerStyle={styles.empty}>
+        {empty}
+      </ScrollView>
+    );
+  }
+
+  return (
+    <FlashList
+      {...scroll}
+      data={lines}
+      keyExtractor={({ id }) => id}
+      getItemType={(line) => ("item" in line ? "item" : "heading")}
+      renderItem={({ item: line, index }) =>
+        "item" in line ? (
+          <View style={!ruled && styles.spaced}>{renderItem(line.item)}</View>
+        ) : (
+          <View style={index === 0 ? styles.spaced : styles.apart}>
+            <SectionHeading title={line.title} />
+          </View>
+        )
+      }
+      // Otherwise a refresh would leave its new rows hidden above the top.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={onEndReached}
+      onEndReachedThreshold={1.5}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.spaced}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { flexGrow: 1 },
+  spaced: { paddingTop: SPACE.gap },
+  apart: { paddingTop: SPACE.section },
+});

@@ -1,0 +1,23 @@
+import { Message } from "components/Message";
+import { useRuntime } from "contexts/RuntimeContext";
+import type { ErrorBoundaryProps } from "expo-router";
+import { View } from "react-native";
+import { useSurfaces } from "styles/surfaces";
+
+export function CrashScreen({ retry }: ErrorBoundaryProps) {
+  const { cache } = useRuntime();
+  // A damaged copy of a reply would bring the same crash straight back.
+  const startAgain = () =>
+    void cache.forget([]).catch(console.warn).then(retry);
+
+  return (
+    <View style={useSurfaces().page}>
+      <Message
+        icon="alert-circle-outline"
+        title="Something went wrong"
+        hint="Your saved comparisons are safe."
+        action={{ title: "Start again", onPress: startAgain }}
+      />
+    </View>
+  );
+}

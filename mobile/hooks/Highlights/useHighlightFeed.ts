@@ -1,0 +1,41 @@
+import type { Highlight } from "@centrespot/core/records/highlight";
+import {
+  useInfiniteQuery,
+  useQueryClient,
+  type InfiniteData,
+} from "@tanstack/react-query";
+import { useRuntime } from "contexts/RuntimeContext";
+import { useIsFocused } from "expo-router";
+import { useOnline } from "hooks/useOnline";
+import { calendarDay } from "utils/dates";
+import { toRemote } from "utils/remote";
+import { groupBy } from "utils/sections";
+
+const byDay = ({ pages }: InfiniteData<Highlight[]>) =>
+  groupBy(pages.flat(), ({ publishedAt }) => calendarDay(publishedAt));
+
+export function useHighlightFeed() {
+  const options = useRuntime().queries.highlights();
+  const client = useQueryClient();
+  const online = useOnline();
+  const subscribed = useIsFocused();
+  const query = useInfiniteQuery({ ...options, subscribed, select: byDay });
+
+  // Unlike a refetch, this asks for the first page alone.
+  const startAgain = () =>
+    client.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
+
+  return {
+    days: {
+      ...toRemote(query, online),
+      refresh: query.isFetchNextPageError ? query.fetchNextPage : startAgain,
+    },
+    loadingMore: query.isFetchingNextPage,
+    async loadMore() {
+      if (!query.hasNextPage || query.isFetchingNextPage) return;
+      // A refresh under way replaces the pages, so the next one must follow it.
+      if (query.isFetching) await query.refetch({ cancelRefetch: false });
+      await query.fetchNextPage({ cancelRefetch: false });
+    },
+  };
+}

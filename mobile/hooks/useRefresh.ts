@@ -1,0 +1,15 @@
+import { useState } from "react";
+import { refreshAll, type Remote } from "utils/remote";
+import { useOnline } from "./useOnline";
+
+/** A refresh that the fan asked for. Only this kind shows a spinner. */
+export function useRefresh(remotes: readonly Remote<unknown>[]) {
+  const online = useOnline();
+  const [asked, setAsked] = useState(false);
+  const onRefresh = () => {
+    setAsked(true);
+    void refreshAll(remotes).finally(() => setAsked(false));
+  };
+  // Offline, the request waits for a connection, and the spinner should not.
+  return { refreshing: asked && online, onRefresh };
+}
