@@ -3,17 +3,17 @@ import { Groups } from "./groups";
 import { learn, outlookFor, type DatedResult, type Ratings } from "./model";
 import { chancesOf, verdictOf, type Chances, type Verdict } from "./scoreGrid";
 
-export interface PastForecast {
-  result: DatedResult;
+export interface PastForecast<Played = DatedResult> {
+  result: Played;
   verdict: Verdict;
   chances: Chances;
   /** Whether a fan who asked that morning would have been given numbers. */
   given: boolean;
 }
 
-export interface Replay {
+export interface Replay<Played> {
   /** One per result, in order of play. */
-  forecasts: PastForecast[];
+  forecasts: PastForecast<Played>[];
   ratings: Ratings;
   /** The clubs that results connect. */
   groups: Groups;
@@ -32,8 +32,10 @@ function byOrderOfPlay(a: DatedResult, b: DatedResult): number {
 }
 
 /** Forecasts each day's matches, and only then learns from them. */
-export function replay(results: readonly DatedResult[]): Replay {
-  const forecasts: PastForecast[] = [];
+export function replay<Played extends DatedResult>(
+  results: readonly Played[],
+): Replay<Played> {
+  const forecasts: PastForecast<Played>[] = [];
   const ratings: Ratings = { clubs: new Map(), leagues: new Map() };
   const groups = new Groups();
   const days = groupBy([...results].sort(byOrderOfPlay), ({ day }) => day);
