@@ -26,7 +26,7 @@ export function isAnyOf(column: PgColumn, values: Iterable<unknown>): SQL {
 export async function insertRows<Table extends PgTable>(
   tx: Transaction,
   table: Table,
-  rows: readonly Table["$inferSelect"][],
+  rows: readonly Table["$inferInsert"][],
   onConflict: SQL = sql``,
 ): Promise<void> {
   const columns = Object.entries<PgColumn>(getTableColumns(table));
@@ -36,7 +36,10 @@ export async function insertRows<Table extends PgTable>(
     const arrays = columns.map(([field, column]) =>
       arrayOf(
         column,
-        batch.map((row) => row[field]),
+        batch.map(
+          (row: Record<string, unknown>) =>
+            row[field] ?? column.default ?? null,
+        ),
       ),
     );
     await tx.execute(
@@ -49,7 +52,7 @@ export async function insertRows<Table extends PgTable>(
 export function upsertRows<Table extends PgTable & { id: PgColumn }>(
   tx: Transaction,
   table: Table,
-  rows: readonly Table["$inferSelect"][],
+  rows: readonly Table["$inferInsert"][],
 ): Promise<void> {
   const assignments = Object.values<PgColumn>(getTableColumns(table))
     .filter((column) => column !== table.id)

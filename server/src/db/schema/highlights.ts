@@ -1,4 +1,4 @@
-import { index, integer, pgTable, text } from "drizzle-orm/pg-core";
+import { boolean, index, integer, pgTable, text } from "drizzle-orm/pg-core";
 import { instant, key } from "../columns";
 import { matches } from "./matches";
 
@@ -11,6 +11,8 @@ export const highlights = pgTable(
     homeTeam: text().notNull(),
     awayTeam: text().notNull(),
     score: text(),
+    // No sheet gave the score, so it follows the match's.
+    scoreInferred: boolean().notNull().default(false),
     thumbnailUrl: text().notNull(),
     videoUrl: text().notNull(),
     durationSec: integer().notNull(),
@@ -19,5 +21,6 @@ export const highlights = pgTable(
   (table) => [
     index().on(table.publishedAt, table.id),
     index().on(table.matchId),
+    index().using("hash", table.videoUrl),
   ],
 );

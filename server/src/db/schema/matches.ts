@@ -36,6 +36,8 @@ export const matches = pgTable(
     // Null in the regular phase, whatever the sheet called it.
     stage: text(),
     matchday: smallint().notNull(),
+    // No sheet gave the matchday, so it follows the order of play.
+    matchdayInferred: boolean().notNull().default(false),
     homeTeamId: teamKey(),
     awayTeamId: teamKey(),
     date: date(),

@@ -1,4 +1,11 @@
-import { date, index, pgTable, smallint, text } from "drizzle-orm/pg-core";
+import {
+  date,
+  index,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+} from "drizzle-orm/pg-core";
 import { key, names } from "../columns";
 import { seasons } from "./competitions";
 import { teams } from "./teams";
@@ -19,6 +26,18 @@ export const players = pgTable(
     photoUrl: text(),
   },
   (table) => [index().on(table.teamId)],
+);
+
+/** Every name that a player has had, folded, so that an import loads only the players it names. */
+export const playerNames = pgTable(
+  "player_names",
+  {
+    name: key().notNull(),
+    playerId: key()
+      .notNull()
+      .references(() => players.id, { onDelete: "cascade" }),
+  },
+  (table) => [primaryKey({ columns: [table.name, table.playerId] })],
 );
 
 export const playerFigureColumns = () => ({

@@ -1,0 +1,126 @@
+import { memoize } from "../memoize";
+import type { ImportOptions } from "../options";
+import type { Problems } from "../problems";
+import type { Grid } from "../read/grid";
+import { contentOf } from "./cells/cell";
+import { provenDateOrder, readsDates } from "./cells/dates";
+import { checkHeader } from "./checkHeader";
+import { COLUMNS, type Column } from "./columns";
+import { flagFor } from "./flags";
+import type { Header, HeaderColumn } from "./header";
+import { readCell, type Reading } from "./readCell";
+import type { RowPlace, Sheet } from "./sheet";
+
+interface ColumnReader extends HeaderColumn {
+  required: boolean;
+  read: (raw: string) => Reading;
+}
+
+const isFilled = (cell: string) => cell.trim() !== "";
+
+function columnReaders(
+  { kind, cells }: Grid,
+  header: Header,
+  options: ImportOptions,
+): ColumnReader[] {
+  return Object.entries<Column>(COLUMNS[kind]).flatMap(([name, column]) => {
+    const inFile = header.columns.find((found) => found.name === name);
+    const standIn = flagFor(name);
+    const fromFlag = standIn && options[standIn.option];
+    if (!inFile && !fromFlag) return [];
+
+    const { heading = name, position = Infinity } = inFile ?? {};
+    const provenOrder = readsDates(column.cell)
+      ? provenDateOrder(new Set(cells.map((row) => row[position] ?? "")))
+      : undefined;
+    const read = memoize((raw: string) =>
+      readCell(
+        column,
+        contentOf(raw) ?? fromFlag,
+        provenOrder ?? options.dateOrder,
+      ),
+    );
+    return {
+      name,
+      heading,
+      position,
+      read,
+      required: column.need === "required",
+    };
+  });
+}
+
+// Sheets that were pasted together repeat their header.
+function holdsData(cells: string[], { columns }: Header): boolean {
+  return (
+    cells.some(isFilled) &&
+    columns.some(({ heading, position }) => cells[position]?.trim() !== heading)
+  );
+}
+
+/** Words after a closing number are a remark. Anything else may be a cell split in two. */
+function checkOverflow(
+  place: RowPlace,
+  cells: string[],
+  { width }: Header,
+  problems: Problems,
+): void {
+  const extra = cells.slice(width).find(isFilled);
+  if (extra === undefined) return;
+  const stray = `"${extra}" lies past the last column`;
+  if (/^[\d\s:/-]+$/.test(cells[width - 1] ?? "") && /\p{L}/u.test(extra)) {
+    problems.warn(place, `${stray}, and was ignored.`);
+  } else {
+    problems.error(
+      place,
+      `${stray}. Delete it, or put quotation marks around the cell that holds a separator.`,
+    );
+  }
+}
+
+/** Undefined when a required cell is unreadable. Any other row goes on, to show its other problems. */
+function readRow(
+  place: RowPlace,
+  cells: string[],
+  readers: ColumnReader[],
+  problems: Problems,
+): RowPlace | undefined {
+  const row: RowPlace & Record<string, unknown> = { ...place };
+  let usable = true;
+  for (const { name, heading, position, read, required } of readers) {
+    const { value, fault } = read(cells[position] ?? "");
+    row[name] = value;
+    if (fault === undefined) continue;
+    problems.error(place, fault, heading);
+    row.flawed = true;
+    usable &&= !required;
+  }
+  return usable ? row : undefined;
+}
+
+/** Turns a grid's text into typed rows, and reports every cell that it cannot read. */
+export function checkGrid(
+  grid: Grid,
+  options: ImportOptions,
+  problems: Problems,
+): Sheet | undefined {
+  const header = checkHeader(grid, options, problems);
+  if (!header) return undefined;
+  const { file, kind, firstRow, leagueHint } = grid;
+  const readers = columnReaders(grid, header, options);
+  const rows = grid.cells.flatMap((cells, index) => {
+    if (index <= header.rowIndex || !holdsData(cells, header)) return [];
+    const place = { file, row: firstRow + index, flawed: false };
+    checkOverflow(place, cells, header, problems);
+    return readRow(place, cells, readers, problems) ?? [];
+  });
+  // Each value came from its column's own reader, which is what `Row` describes.
+  const typedRows = rows as Sheet["rows"];
+  return {
+    file,
+    kind,
+    rows: typedRows,
+    ignoredColumns: header.unknown,
+    leagueHint,
+  };
+}

@@ -1,0 +1,183 @@
+import { clubKey, resembles } from "@centrespot/core/names/club";
+import { groupBy } from "@centrespot/core/rules/collections";
+import Papa from "papaparse";
+import { isKept, rowsOf, type RowPlace } from "../../check/sheet";
+import type { League, Team } from "../../compare/drafts";
+import { UNKNOWN_COUNTRY } from "../../countries";
+import { sortedBy } from "../choose";
+import {
+  describeCompetition,
+  type Competition,
+  type Seasons,
+} from "../competitions/seasons";
+import type { Context } from "../context";
+import { namesOf } from "../names";
+import { playingIn, type Clubs } from "./clubs";
+import type { Entrants } from "./entrants";
+
+const CLUB_COLUMNS = ["home", "away", "team"] as const;
+type ClubColumn = (typeof CLUB_COLUMNS)[number];
+type ClubRow = RowPlace & Partial<Record<ClubColumn, string | null>>;
+
+interface Mention {
+  row: RowPlace;
+  column: ClubColumn;
+  text: string;
+}
+
+interface Newcomer extends Mention {
+  club: Team;
+}
+
+/** The first use of each spelling. The commonest comes first, so that it names a new club. */
+function mentionsIn(rows: readonly ClubRow[]): Mention[] {
+  const all = rows.flatMap((row) =>
+    CLUB_COLUMNS.flatMap((column) => {
+      const text = row[column];
+      return text ? { row, column, text } : [];
+    }),
+  );
+  return sortedBy(
+    groupBy(all, ({ text }) => text).values(),
+    ([{ text }]) => text,
+  )
+    .sort((a, b) => b.length - a.length)
+    .map(([first]) => first);
+}
+
+function teamsRowsToAdd({ name, country }: Team, lookalike?: Team): string {
+  const asAlias = Papa.unparse([
+    [lookalike?.name ?? "ITS USUAL NAME", lookalike?.country ?? country, name],
+  ]);
+  return [
+    "Add one row to a teams sheet with the header team,country,aliases:",
+    `    for another spelling: ${asAlias}`,
+    `    for a new club:       ${Papa.unparse([[name, country, ""]])}`,
+  ].join("\n");
+}
+
+/** Creates the clubs that rows name and nothing else knows, unless a name looks like a respelling. */
+export class NewClubs {
+  constructor(
+    private readonly context: Context,
+    private readonly clubs: Clubs,
+  ) {}
+
+  addFromSeasons(seasons: Seasons, entrants: Entrants): void {
+    const rows = rowsOf(
+      this.context.sheets,
+      "matches",
+      "adjustments",
+      "player_stats",
+    );
+    const groups = seasons.group(rows.filter(isKept));
+    for (const group of sortedBy(
+      groups,
+      ({ league, season }) => season.label + league.id,
+    )) {
+      this.addFromSeason(group, group.rows, entrants(group.season.id));
+    }
+  }
+
+  addFromPlayers(): void {
+    const { drafts, sheets } = this.context;
+    const known = drafts.teams.all();
+    const mentions = mentionsIn(rowsOf(sheets, "players").filter(isKept));
+    for (const newcomer of this.createUnknown(mentions)) {
+      const lookalike = this.lookalikeOf(newcomer, known);
+      if (lookalike)
+        this.refuse(newcomer, `it is much like "${lookalike.name}"`, lookalike);
+    }
+  }
+
+  private addFromSeason(
+    competition: Competition,
+    rows: readonly ClubRow[],
+    stored: ReadonlySet<string>,
+  ): void {
+    const { teams } = this.context.drafts;
+    const { league } = competition;
+    const mentions = mentionsIn(rows);
+    const newcomers = this.createUnknown(mentions, league);
+    const named = mentions.flatMap(({ text }) => this.clubs.find(text, league));
+    const members = this.clubs.membersOf(league.id);
+    for (const club of named) members.add(teams.put(club).id);
+
+    const present = [...named, ...[...stored].map((id) => teams.get(id))];
+    const absent = [...members]
+      .map((id) => teams.get(id))
+      .filter((club) => !present.includes(club));
+    const title = describeCompetition(competition);
+    for (const newcomer of newcomers) {
+      const missing = this.lookalikeOf(newcomer, absent);
+      const beside = this.lookalikeOf(newcomer, present);
+      if (stored.size > 0) {
+        this.refuse(
+          newcomer,
+          `${title} is already stored without it`,
+          beside ?? missing,
+        );
+      } else if (missing) {
+        this.refuse(
+          newcomer,
+          `it is much like "${missing.name}", which ${title} lacks`,
+          missing,
+        );
+      } else if (beside) {
+        this.warn(newcomer, beside);
+      }
+    }
+  }
+
+  private createUnknown(mentions: Mention[], league?: League): Newcomer[] {
+    const usual =
+      league?.country ?? this.context.options.country ?? UNKNOWN_COUNTRY;
+    return mentions.flatMap((mention) => {
+      if (this.clubs.find(mention.text, league).length > 0) return [];
+      const { name, country = usual } = this.clubs.read(mention.text);
+      return {
+        ...mention,
+        club: this.clubs.put(this.clubs.blank(name, country)),
+      };
+    });
+  }
+
+  private lookalikeOf(
+    { club, text }: Newcomer,
+    among: Team[],
+  ): Team | undefined {
+    const { country } = this.clubs.read(text);
+    // A one-word alias, such as "United", would be like half the league.
+    const telling = (other: Team) =>
+      namesOf(other).filter(
+        (name) => name === other.name || clubKey(name).includes(" "),
+      );
+    const alike = (country ? playingIn(among, country) : among).filter(
+      (other) =>
+        other.id !== club.id &&
+        !this.clubs.meets(club.name, other) &&
+        telling(other).some((name) => resembles(name, club.name)),
+    );
+    return sortedBy(alike, ({ name }) => name)[0];
+  }
+
+  private refuse(
+    { row, column, text, club }: Newcomer,
+    reason: string,
+    lookalike?: Team,
+  ): void {
+    this.context.problems.error(
+      row,
+      `"${text}" is not a known club, and ${reason}. ${teamsRowsToAdd(club, lookalike)}`,
+      column,
+    );
+  }
+
+  private warn({ row, column, text }: Newcomer, lookalike: Team): void {
+    this.context.problems.warn(
+      row,
+      `"${text}" became a club of its own, though it is much like "${lookalike.name}" and never meets it. If they are one club, give one name as the other's alias in a teams sheet.`,
+      column,
+    );
+  }
+}

@@ -1,0 +1,26 @@
+import type { Draft } from "../../compare/draft";
+import type { DetailSet, MatchDetail } from "../../compare/drafts";
+
+interface Replacement<Detail> {
+  matchId: string;
+  /** In the order in which they are stored. */
+  kept: Detail[];
+  removed: Detail[];
+  identity: (detail: Detail) => string;
+}
+
+/** A file's rows replace the match's set. A file that only removes rows leaves the others. */
+export function replaceSet<Detail extends MatchDetail>(
+  sets: Draft<DetailSet<Detail>>,
+  { matchId, kept, removed, identity }: Replacement<Detail>,
+): void {
+  const gone = new Set(removed.map(identity));
+  const stored = sets.find(matchId)?.rows ?? [];
+  const details =
+    kept.length > 0 ? kept : stored.filter((each) => !gone.has(identity(each)));
+  if (details.length === 0) return sets.remove(matchId);
+  sets.put({
+    id: matchId,
+    rows: details.map((detail, ordinal) => ({ ...detail, ordinal })),
+  });
+}

@@ -1,0 +1,68 @@
+import { sheetsOf } from "../../check/sheet";
+import { idsOf } from "../../compare/draft";
+import type { Context } from "../context";
+import type { Directories } from "../directories";
+import { loadDetails } from "../loading";
+import { identifyMentions } from "../players/mentions";
+import {
+  applyPlayerStats,
+  locatePlayerStats,
+  statsMention,
+} from "../players/playerStats";
+import { groupByMatch } from "./detailGroups";
+import { applyEvents, eventMentions, type EventGroup } from "./events";
+import { checkGoalCount } from "./goalCount";
+import { applyLineups, lineupMentions } from "./lineups";
+import { isAnyOf } from "../../../db/bulk";
+import { matchEvents } from "../../../db/schema/matches";
+
+/** New events must fit the score, and a new score the stored events. */
+async function checkGoalCounts(
+  { drafts, problems }: Context,
+  { meetings }: Directories,
+  groups: EventGroup[],
+): Promise<void> {
+  const { changed } = drafts.matches.compare();
+  await drafts.events.load(isAnyOf(matchEvents.matchId, idsOf(changed)));
+  const eventRows = new Map(groups.map(({ match, rows }) => [match, rows[0]]));
+  for (const match of new Set([...changed, ...eventRows.keys()])) {
+    const source = meetings.sourceOf(match);
+    const place = eventRows.get(match) ?? source;
+    if (!place || source?.flawed) continue;
+    checkGoalCount(
+      match,
+      drafts.events.find(match.id)?.rows ?? [],
+      place,
+      problems,
+    );
+  }
+}
+
+/** Events, lineups and player_stats go together, because between them they settle who each name is. */
+export async function resolveDetails(
+  context: Context,
+  directories: Directories,
+): Promise<void> {
+  const { drafts, sheets } = context;
+  const events = groupByMatch(sheetsOf(sheets, "events"), context, directories);
+  const lineups = groupByMatch(
+    sheetsOf(sheets, "lineups"),
+    context,
+    directories,
+  );
+  const stats = locatePlayerStats(context, directories);
+  const findPlayer = await identifyMentions(context, directories.players, [
+    ...lineups.flatMap(lineupMentions),
+    ...events.flatMap(eventMentions),
+    ...stats.flat().map(statsMention),
+  ]);
+
+  await loadDetails(
+    drafts,
+    [...events, ...lineups].map(({ match }) => match.id),
+  );
+  for (const group of events) applyEvents(drafts, group, findPlayer);
+  for (const group of lineups) applyLineups(context, group, findPlayer);
+  await applyPlayerStats(context, stats, findPlayer);
+  await checkGoalCounts(context, directories, events);
+}
