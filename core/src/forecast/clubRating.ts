@@ -1,7 +1,14 @@
 import { seasonPassedSince, type Career } from "./career";
 import { drifted, estimate, faded, type Estimate } from "./estimate";
 import type { LeagueRating } from "./leagueRating";
-import { ABSENCE, FORM, NEWCOMER, STRENGTH, TEMPO } from "./parameters";
+import {
+  ABSENCE,
+  CLOSE_SEASON,
+  FORM,
+  NEWCOMER,
+  STRENGTH,
+  TEMPO,
+} from "./parameters";
 
 /** What is believed of a club on one day. */
 export interface ClubRating {
@@ -49,9 +56,11 @@ export function arrivingClub(
 
 export function agedClub(club: ClubRating, day: number): ClubRating {
   const days = Math.max(0, day - club.day);
+  const strength = drifted(club.strength, days, STRENGTH);
+  if (days > CLOSE_SEASON.days) strength.variance += CLOSE_SEASON.spread ** 2;
   return {
     day,
-    strength: drifted(club.strength, days, STRENGTH),
+    strength,
     form: faded(club.form, days, FORM),
     tempo: faded(club.tempo, days, TEMPO),
     career: club.career,

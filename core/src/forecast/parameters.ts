@@ -4,8 +4,9 @@
 export const STRENGTH = {
   founderSpread: 0.21,
   newcomerSpread: 0.14,
-  yearlyDrift: 0.065,
+  yearlyDrift: 0.04,
 };
+export const CLOSE_SEASON = { days: 60, spread: 0.05 };
 export const FORM = { spread: 0.07, halfLifeDays: 60 };
 export const TEMPO = { spread: 0.11, halfLifeDays: 300 };
 

@@ -38,11 +38,11 @@ describe("in one league", () => {
 
   test("the champion is favourite over the bottom club at either ground", () => {
     expect(outlookAfter(firstYear, ["top", "a1", "a16"]).home).toBeCloseTo(
-      0.966,
+      0.964,
       3,
     );
     expect(outlookAfter(firstYear, ["top", "a16", "a1"]).away).toBeCloseTo(
-      0.912,
+      0.9085,
       3,
     );
   });
@@ -61,14 +61,14 @@ describe("a club that arrives", () => {
 
   test("is rated below the middle of the table", () => {
     expect(homeChance(firstYear, "new")).toBeCloseTo(0.339, 3);
-    expect(homeChance(firstYear, "a9")).toBeCloseTo(0.385, 3);
+    expect(homeChance(firstYear, "a9")).toBeCloseTo(0.386, 3);
   });
 
   test("is rated by how earlier newcomers did", () => {
     const thrived = season("top", 1, ["b1", "b2", ...stayers]);
     const struggled = season("top", 1, [...stayers, "b1", "b2"]);
     expect(homeChance([...firstYear, ...thrived], "new")).toBeCloseTo(
-      0.4195,
+      0.418,
       3,
     );
     expect(homeChance([...firstYear, ...struggled], "new")).toBeCloseTo(
@@ -82,14 +82,14 @@ describe("a club that arrives", () => {
       ...firstYear,
       ...season("top", 1, [...stayers, "b1", "b2"]),
     ];
-    expect(homeChance(results, "a1")).toBeCloseTo(0.375, 3);
-    expect(homeChance(results, "a16")).toBeCloseTo(0.202, 3);
+    expect(homeChance(results, "a1")).toBeCloseTo(0.374, 3);
+    expect(homeChance(results, "a16")).toBeCloseTo(0.203, 3);
   });
 
   test("after years that were never imported is no newcomer", () => {
     const resumed = season("top", 5, top).filter(({ day }) => day === 5 * YEAR);
     const others = resumed.filter(({ homeTeamId }) => homeTeamId !== "a1");
-    expect(homeChance([...firstYear, ...others], "a1")).toBeCloseTo(0.747, 3);
+    expect(homeChance([...firstYear, ...others], "a1")).toBeCloseTo(0.741, 3);
   });
 });
 
@@ -114,7 +114,7 @@ describe("across divisions", () => {
     expect(clubs.get("b1")?.career.divisionId).toBe("top");
     expect(clubs.get("a16")?.career.divisionId).toBe("second");
     expect(outlookAfter(results, ["second", "b8", "a8"]).away).toBeCloseTo(
-      0.907,
+      0.905,
       3,
     );
   });
@@ -124,7 +124,7 @@ describe("across divisions", () => {
     const { clubs } = replay(results).ratings;
     expect(clubs.get("a1")?.career.divisionId).toBe("top");
     expect(outlookAfter(results, ["second", "b8", "a8"]).away).toBeCloseTo(
-      0.684,
+      0.685,
       3,
     );
   });
