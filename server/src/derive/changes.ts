@@ -1,4 +1,3 @@
-import { and, eq, isNull } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import { isAnyOf } from "../db/bulk";
 import type { Transaction } from "../db/connection";
@@ -21,11 +20,22 @@ export interface Changes {
   playerIds: ReadonlySet<string>;
 }
 
+async function removedAmong(tx: Transaction, playerIds: ReadonlySet<string>) {
+  const remaining = await tx
+    .select({ id: players.id })
+    .from(players)
+    .where(isAnyOf(players.id, playerIds));
+  const removed = new Set(playerIds);
+  for (const { id } of remaining) removed.delete(id);
+  return removed;
+}
+
 /** The changed seasons, and those that name a changed league or club, or a removed player. */
 export async function staleSeasonIds(
   tx: Transaction,
   changes: Changes,
 ): Promise<Set<string>> {
+  const removedPlayerIds = await removedAmong(tx, changes.playerIds);
   const affected = await union(
     tx
       .select({ id: seasonSummaries.seasonId })
@@ -38,13 +48,7 @@ export async function staleSeasonIds(
     tx
       .select({ id: playerSeasons.seasonId })
       .from(playerSeasons)
-      .leftJoin(players, eq(players.id, playerSeasons.playerId))
-      .where(
-        and(
-          isAnyOf(playerSeasons.playerId, changes.playerIds),
-          isNull(players.id),
-        ),
-      ),
+      .where(isAnyOf(playerSeasons.playerId, removedPlayerIds)),
   );
   return new Set([...changes.seasonIds, ...affected.map(({ id }) => id)]);
 }
