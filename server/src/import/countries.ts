@@ -42,17 +42,16 @@ export const countryKey = memoize((country: string) =>
   foldName(findCountry(country)?.name ?? country),
 );
 
-/** Those of that country or, failing any, those whose country is not known yet. */
+/** Those of that country or, failing any, those that may be, since a country is not known. */
 export function ofCountry<Item extends { country: string }>(
   items: readonly Item[],
   country: string,
 ): Item[] {
-  if (country === UNKNOWN_COUNTRY) return [...items];
   const key = countryKey(country);
   const local = items.filter((item) => countryKey(item.country) === key);
   return local.length > 0
     ? local
-    : items.filter((item) => item.country === UNKNOWN_COUNTRY);
+    : items.filter((item) => [item.country, country].includes(UNKNOWN_COUNTRY));
 }
 
 /** Whether one country's clubs play in the other's leagues, as Swansea do in England's. */

@@ -1,3 +1,5 @@
+import { isAnyOf } from "../../../db/bulk";
+import { matchEvents } from "../../../db/schema/matches";
 import { sheetsOf } from "../../check/sheet";
 import { idsOf } from "../../compare/draft";
 import type { Context } from "../context";
@@ -13,8 +15,6 @@ import { groupByMatch } from "./detailGroups";
 import { applyEvents, eventMentions, type EventGroup } from "./events";
 import { checkGoalCount } from "./goalCount";
 import { applyLineups, lineupMentions } from "./lineups";
-import { isAnyOf } from "../../../db/bulk";
-import { matchEvents } from "../../../db/schema/matches";
 
 /** New events must fit the score, and a new score the stored events. */
 async function checkGoalCounts(
