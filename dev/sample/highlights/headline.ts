@@ -44,30 +44,30 @@ function winHeadlines({ home, away, play }: FinishedMatch): string[] {
       `Late ${surnameOf(last)} winner breaks ${loser} hearts`,
     ];
   }
-  const double = theirs.find((goal) => tally(goal) === 2);
-  if (double) {
-    return [
-      `${surnameOf(double)} double sees off ${loser}`,
-      `Two for ${surnameOf(double)} as ${winner} march on`,
-    ];
-  }
-  if (margin >= 3) {
-    return [
-      `${winner} run riot against ${loser}`,
-      `Ruthless ${winner} sweep ${loser} aside`,
-    ];
-  }
-  return [
-    margin === 1
-      ? `${winner} edge past ${loser}`
-      : `${winner} too strong for ${loser}`,
-    homeWon
-      ? `${loser} come unstuck at ${winner}`
-      : `${winner} leave ${loser} with the points`,
-    ...theirs
-      .slice(0, 1)
-      .map((goal) => `${surnameOf(goal)} on target as ${winner} beat ${loser}`),
+  const byMargin = [
+    [
+      `${winner} edge past ${loser}`,
+      `Fine margins as ${winner} hold off ${loser}`,
+    ],
+    [
+      `${winner} too strong for ${loser}`,
+      `${loser} find no answer to ${winner}`,
+    ],
+  ][margin - 1] ?? [
+    `${winner} run riot against ${loser}`,
+    `Ruthless ${winner} sweep ${loser} aside`,
   ];
+  const byScorer = theirs
+    .slice(-1)
+    .map((goal) =>
+      tally(goal) === 2
+        ? `${surnameOf(goal)} double sees off ${loser}`
+        : `${surnameOf(goal)} on target as ${winner} beat ${loser}`,
+    );
+  const byGround = homeWon
+    ? `${loser} come unstuck at ${winner}`
+    : `${winner} leave ${loser} with the points`;
+  return [...byMargin, ...byScorer, byGround];
 }
 
 /** A title such as an editor would write, and true to the match. */

@@ -41,7 +41,12 @@ function labelOf(opening: DateTime): string {
 function kickoffOn(day: DateTime, league: League, slot: number): DateTime {
   const times = league.kickoffs[day.weekday < SATURDAY ? "weekday" : "weekend"];
   const time = Duration.fromISOTime(times[slot % times.length] ?? "");
-  return day.startOf("day").set({ hour: time.hours, minute: time.minutes });
+  return day.set({
+    hour: time.hours,
+    minute: time.minutes,
+    second: 0,
+    millisecond: 0,
+  });
 }
 
 /** A matchday every weekend, from August to May. */

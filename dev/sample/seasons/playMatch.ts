@@ -63,7 +63,6 @@ const without = (players: Player[], player: Player) =>
 function takeThePitch(team: Team, edge: number, random: Random): SideInPlay {
   const sheet = pickTeam(team, random);
   return {
-    ...sheet,
     stats: {
       possession: 0,
       shots: 0,
@@ -75,6 +74,7 @@ function takeThePitch(team: Team, edge: number, random: Random): SideInPlay {
     onPitch: sheet.starters,
     onBench: sheet.substitutes,
     booked: new Set(),
+    ...sheet,
   };
 }
 
@@ -171,14 +171,15 @@ export function playMatch(
   home.stats.possession = 50 + Math.round(edge / 2) + random.integer(-7, 7);
   away.stats.possession = 100 - home.stats.possession;
 
+  const turn = (side: SideInPlay, opponent: SideInPlay, minute: number) =>
+    attack(side, opponent, random) ??
+    tackle(side, random) ??
+    change(side, minute, random);
+
   const incidents: Incident[] = [];
-  for (const time of clock(lastMinute, random)) {
-    const turn = (side: SideInPlay, opponent: SideInPlay) =>
-      attack(side, opponent, random) ??
-      tackle(side, random) ??
-      change(side, time.minute, random);
-    const action = turn(home, away) ?? turn(away, home);
-    if (action) incidents.push({ ...time, ...action });
+  for (const { minute, extra } of clock(lastMinute, random)) {
+    const action = turn(home, away, minute) ?? turn(away, home, minute);
+    if (action) incidents.push({ minute, extra, ...action });
   }
   return {
     home,

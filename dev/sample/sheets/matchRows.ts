@@ -47,12 +47,12 @@ export function eventRows(match: Match) {
   return incidents
     .filter(({ type }) => type !== "sub" || reported("lineups", match))
     .map(({ minute, extra, type, teamId, player, related }) => ({
-      ...matchColumns(match),
       minute: extra === null ? minute : `${minute}+${extra}`,
       type,
       team: teamId,
       player: player.name,
       related_player: related?.name,
+      ...matchColumns(match),
     }));
 }
 
@@ -60,11 +60,11 @@ export function lineupRows(match: Match) {
   const play = reported("lineups", match);
   if (!play) return [];
   return selectionsOf(play).map(({ teamId, player, starter }) => ({
-    ...matchColumns(match),
     team: teamId,
     player: player.name,
     starter: starter ? "yes" : "no",
     shirt: player.shirt,
     position: player.position,
+    ...matchColumns(match),
   }));
 }

@@ -13,10 +13,10 @@ function fullReport(play: Play): MatchReport {
       playerId: player.name,
       starter,
     })),
-    events: play.incidents.map(({ player, related, ...event }) => ({
-      ...event,
-      playerId: player.name,
-      relatedPlayerId: related?.name ?? null,
+    events: play.incidents.map((incident) => ({
+      playerId: incident.player.name,
+      relatedPlayerId: incident.related?.name ?? null,
+      ...incident,
     })),
   };
 }
