@@ -307,10 +307,12 @@ CREATE INDEX "players_team_id_index" ON "players" USING btree ("team_id");--> st
 CREATE INDEX "player_terms_id_index" ON "player_terms" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "player_terms_exact_index" ON "player_terms" USING btree ("term","prominence","id") WHERE whole_name;--> statement-breakpoint
 CREATE INDEX "player_terms_stem_4_index" ON "player_terms" USING btree (left("term", 4),"whole_name","prominence","id","term","words");--> statement-breakpoint
+CREATE INDEX "player_terms_stem_3_index" ON "player_terms" USING btree (left("term", 3),"whole_name","prominence","id","term","words");--> statement-breakpoint
 CREATE INDEX "player_terms_stem_2_index" ON "player_terms" USING btree (left("term", 2),"whole_name","prominence","id","term","words");--> statement-breakpoint
 CREATE INDEX "player_terms_stem_1_index" ON "player_terms" USING btree (left("term", 1),"whole_name","prominence","id","term","words");--> statement-breakpoint
 CREATE INDEX "team_terms_id_index" ON "team_terms" USING btree ("id");--> statement-breakpoint
 CREATE INDEX "team_terms_exact_index" ON "team_terms" USING btree ("term","prominence","id") WHERE whole_name;--> statement-breakpoint
 CREATE INDEX "team_terms_stem_4_index" ON "team_terms" USING btree (left("term", 4),"whole_name","prominence","id","term","words");--> statement-breakpoint
+CREATE INDEX "team_terms_stem_3_index" ON "team_terms" USING btree (left("term", 3),"whole_name","prominence","id","term","words");--> statement-breakpoint
 CREATE INDEX "team_terms_stem_2_index" ON "team_terms" USING btree (left("term", 2),"whole_name","prominence","id","term","words");--> statement-breakpoint
 CREATE INDEX "team_terms_stem_1_index" ON "team_terms" USING btree (left("term", 1),"whole_name","prominence","id","term","words");
