@@ -64,9 +64,9 @@ const POLICY = /* HTML */ `
   </p>
   <p>
     In memory only, it counts the requests from each network address, to limit
-    abuse, and keeps recent questions with their answers, to reply faster. Those
-    are not linked to who asked, and nothing about you is written to its
-    database.
+    abuse, and keeps recent questions with their answers, to reply faster. The
+    questions are not linked to who asked, and nothing about you is written to
+    its database.
   </p>
 
   <h2>Pictures and videos</h2>

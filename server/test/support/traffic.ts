@@ -25,7 +25,7 @@ export async function until(isReached: () => boolean | Promise<boolean>) {
   while (!(await isReached())) await sleep(10);
 }
 
-/** A client for each path, asking without pause: by turns for a kept answer and a new one. */
+/** A client for each path, asking again and again: by turns for a kept answer and a new one. */
 export function startTraffic(url: string, paths: string[]) {
   const answers: Answer[] = [];
   let running = true;
@@ -34,6 +34,8 @@ export function startTraffic(url: string, paths: string[]) {
       while (running) {
         answers.push(await ask(url, path));
         answers.push({ ...(await ask(url, unseen(path))), path });
+        // An import that runs in this process needs its turns too.
+        await sleep(20);
       }
     }),
   );
