@@ -67,10 +67,7 @@ describe("a club that arrives", () => {
   test("is rated by how earlier newcomers did", () => {
     const thrived = season("top", 1, ["b1", "b2", ...stayers]);
     const struggled = season("top", 1, [...stayers, "b1", "b2"]);
-    expect(homeChance([...firstYear, ...thrived], "new")).toBeCloseTo(
-      0.418,
-      3,
-    );
+    expect(homeChance([...firstYear, ...thrived], "new")).toBeCloseTo(0.418, 3);
     expect(homeChance([...firstYear, ...struggled], "new")).toBeCloseTo(
       0.2513,
       3,

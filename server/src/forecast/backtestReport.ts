@@ -1,6 +1,7 @@
 import { meanScore, recordOf } from "@centrespot/core/forecast/accuracy";
 import { percentage } from "@centrespot/core/rules/rates";
 import Papa from "papaparse";
+import { FORMULA_START } from "../import/check/cells/cell";
 import type { Backtest } from "./backtest";
 import { isoDateOf } from "./days";
 
@@ -27,5 +28,5 @@ export function backtestCsv({ forecasts, teamNames }: Backtest): string {
     p_away: chances.away,
     result: VERDICT_LETTERS[verdict],
   }));
-  return `${Papa.unparse(rows, { escapeFormulae: true, newline: "\n" })}\n`;
+  return `${Papa.unparse(rows, { escapeFormulae: FORMULA_START, newline: "\n" })}\n`;
 }
