@@ -109,13 +109,20 @@ export function performancesIn(match: MatchReport): Performance[] {
       own: own.get(playerId) ?? [],
       related: related.get(playerId) ?? [],
     };
+    const { appearances, minutes } = sidesWithLineup.has(teamId)
+      ? timeOnPitch(player, length)
+      : UNKNOWN_TIME;
+    const { goals, assists, yellow, red } =
+      events.length > 0 ? deedsOf(player) : UNKNOWN_DEEDS;
     return {
       playerId,
       teamId,
-      ...(sidesWithLineup.has(teamId)
-        ? timeOnPitch(player, length)
-        : UNKNOWN_TIME),
-      ...(events.length > 0 ? deedsOf(player) : UNKNOWN_DEEDS),
+      appearances,
+      minutes,
+      goals,
+      assists,
+      yellow,
+      red,
     };
   });
 }

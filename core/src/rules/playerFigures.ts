@@ -46,11 +46,11 @@ export function seasonPerformances(
     ...(!events.some(isAssisted) && { assists: null }),
     ...(!events.some(isCard) && { yellow: null, red: null }),
   };
-  const spells = groupBy(
-    matches.flatMap(performancesIn).reverse(),
-    ({ playerId, teamId }) => `${playerId} ${teamId}`,
-  );
-  return [...spells.values()].map((spell) => ({
+  const newestFirst = matches.flatMap(performancesIn).reverse();
+  const spells = [
+    ...groupBy(newestFirst, (row) => row.playerId).values(),
+  ].flatMap((own) => [...groupBy(own, (row) => row.teamId).values()]);
+  return spells.map((spell) => ({
     ...spell[0],
     ...totalFigures(spell),
     ...unrecorded,

@@ -8,7 +8,9 @@ import { prepareList } from "./sql/prepare";
 const MATCHES_FEATURED = 5;
 // Only the top clubs' matches are weighed, so the cost does not grow with the catalogue.
 const CLUBS_CONSIDERED = 20;
+// In hours, because the length of a day depends on the session's time zone.
 const WEEK = sql`interval '168 hours'`;
+const MONTH = sql`interval '720 hours'`;
 
 const prominenceOf = (teamId: SQLWrapper) =>
   sql`(select ${teamCards.prominence} from ${teamCards} where ${teamCards.id} = ${teamId})`;
@@ -19,7 +21,7 @@ const pairingProminence = sql`(
   where ${matches.id} = match_id
 )`;
 
-/** The best pairings among each top club's one entry, where that entry qualifies. */
+/** Takes one agenda entry from each of the top clubs whose entry qualifies, and keeps the best pairings. */
 function topPairings(clubEntry: SQL, qualifies: SQL): SQL {
   return sql`(
     select match_id, part, sort_at
@@ -40,7 +42,9 @@ function comingPairings(now: SQLWrapper): SQL {
   const firstToCome = sql`(
     select coalesce(min(${matches.sortAt}), ${now})
     from ${matches}
-    where ${matches.status} = 'scheduled' and ${matches.date} is not null and ${matches.sortAt} >= ${now}
+    where ${matches.status} = 'scheduled'
+      and ${matches.date} is not null
+      and ${matches.sortAt} >= ${now}
   )`;
   return topPairings(
     nextFixtures(teamCards.id, 1, now),
@@ -54,7 +58,7 @@ function playedPairings(): SQL {
   )`;
   return topPairings(
     lastResults(teamCards.id, 1),
-    sql`entry.sort_at > ${lastPlayed} - ${WEEK}`,
+    sql`entry.sort_at > ${lastPlayed} - ${MONTH}`,
   );
 }
 

@@ -58,6 +58,7 @@ function candidates(terms: TermsTable, ways: SQL[]): SQL {
   return sql.join(ranked, sql` union all `);
 }
 
+/** There is a statement for each stem index, and a query takes the longest stem that it has the letters for. */
 function searchIn<Found>(
   name: string,
   terms: TermsTable,

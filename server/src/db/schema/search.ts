@@ -6,7 +6,7 @@ import { key } from "../columns";
  * Terms are indexed by their first letters, and under those by prominence. So
  * a search reads the best matches first and stops, however many there are.
  */
-export const STEM_LENGTHS = [4, 2, 1];
+export const STEM_LENGTHS = [4, 3, 2, 1];
 
 export const stemOf = (text: SQLWrapper, length: number) =>
   sql`left(${text}, ${sql.raw(String(length))})`;

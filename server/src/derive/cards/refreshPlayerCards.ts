@@ -9,6 +9,17 @@ import { replaceRows } from "../replaceRows";
 import { teamRefColumns } from "../teamRefColumns";
 import { termRows } from "./termRows";
 
+const playerColumns = {
+  id: players.id,
+  name: players.name,
+  photoUrl: players.photoUrl,
+  nationality: players.nationality,
+  birthDate: players.birthDate,
+  position: players.position,
+  shirt: players.shirt,
+  teamId: players.teamId,
+};
+
 const careerProminence = sql<number>`(
   select coalesce(sum(${playerSeasons.prominence}), 0)
   from ${playerSeasons}
@@ -19,35 +30,16 @@ export async function refreshPlayerCards(
   tx: Transaction,
   ids: readonly string[],
 ): Promise<void> {
-  const {
-    id,
-    name,
-    photoUrl,
-    nationality,
-    birthDate,
-    position,
-    shirt,
-    teamId,
-  } = players;
   const stored = await tx
     .select({
-      player: {
-        id,
-        name,
-        photoUrl,
-        nationality,
-        birthDate,
-        position,
-        shirt,
-        teamId,
-      },
+      player: playerColumns,
       team: teamRefColumns,
       aliases: players.aliases,
       prominence: careerProminence,
     })
     .from(players)
-    .leftJoin(teams, eq(teams.id, teamId))
-    .where(isAnyOf(id, ids));
+    .leftJoin(teams, eq(teams.id, players.teamId))
+    .where(isAnyOf(players.id, ids));
 
   const cards = stored.map(({ player, team }) => ({
     id: player.id,
