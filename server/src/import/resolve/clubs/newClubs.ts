@@ -1,7 +1,6 @@
 import { clubKey, resembles } from "@centrespot/core/names/club";
-import { groupBy } from "@centrespot/core/rules/collections";
 import Papa from "papaparse";
-import { isKept, rowsOf, type RowPlace } from "../../check/sheet";
+import { isKept, rowsOf } from "../../check/sheet";
 import type { League, Team } from "../../compare/drafts";
 import { UNKNOWN_COUNTRY } from "../../countries";
 import { sortedBy } from "../choose";
@@ -14,36 +13,13 @@ import type { Context } from "../context";
 import { namesOf } from "../names";
 import { playingIn, type Clubs } from "./clubs";
 import type { Entrants } from "./entrants";
-
-const CLUB_COLUMNS = ["home", "away", "team"] as const;
-type ClubColumn = (typeof CLUB_COLUMNS)[number];
-type ClubRow = RowPlace & Partial<Record<ClubColumn, string | null>>;
-
-interface Mention {
-  row: RowPlace;
-  column: ClubColumn;
-  text: string;
-}
-
-interface Newcomer extends Mention {
-  club: Team;
-}
-
-/** The first use of each spelling. The commonest comes first, so that it names a new club. */
-function mentionsIn(rows: readonly ClubRow[]): Mention[] {
-  const all = rows.flatMap((row) =>
-    CLUB_COLUMNS.flatMap((column) => {
-      const text = row[column];
-      return text ? { row, column, text } : [];
-    }),
-  );
-  return sortedBy(
-    groupBy(all, ({ text }) => text).values(),
-    ([{ text }]) => text,
-  )
-    .sort((a, b) => b.length - a.length)
-    .map(([first]) => first);
-}
+import {
+  mentionsIn,
+  type ClubRow,
+  type Mention,
+  type Newcomer,
+} from "./mentions";
+import { joinSplitClubs } from "./splitClubs";
 
 function teamsRowsToAdd({ name, country }: Team, lookalike?: Team): string {
   const asAlias = Papa.unparse([
@@ -98,7 +74,11 @@ export class NewClubs {
     const { teams } = this.context.drafts;
     const { league } = competition;
     const mentions = mentionsIn(rows);
-    const newcomers = this.createUnknown(mentions, league);
+    const created = this.createUnknown(mentions, league);
+    if (stored.size === 0) {
+      joinSplitClubs(this.context, this.clubs, league, rows, created);
+    }
+    const newcomers = created.filter(({ club }) => teams.find(club.id));
     const named = mentions.flatMap(({ text }) => this.clubs.find(text, league));
     const members = this.clubs.membersOf(league.id);
     for (const club of named) members.add(teams.put(club).id);
@@ -123,8 +103,6 @@ export class NewClubs {
           `it is much like "${missing.name}", which ${title} lacks`,
           missing,
         );
-      } else if (beside) {
-        this.warn(newcomer, beside);
       }
     }
   }
@@ -169,14 +147,6 @@ export class NewClubs {
     this.context.problems.error(
       row,
       `"${text}" is not a known club, and ${reason}. ${teamsRowsToAdd(club, lookalike)}`,
-      column,
-    );
-  }
-
-  private warn({ row, column, text }: Newcomer, lookalike: Team): void {
-    this.context.problems.warn(
-      row,
-      `"${text}" became a club of its own, though it is much like "${lookalike.name}" and never meets it. If they are one club, give one name as the other's alias in a teams sheet.`,
       column,
     );
   }

@@ -40,17 +40,6 @@ function withoutWrongDates(
   });
 }
 
-function withMatchdays(stage: Match[]): Match[] {
-  const inferred = inferMatchdays(
-    stage.filter((match) => match.matchdayInferred),
-    stage.filter((match) => !match.matchdayInferred),
-  );
-  return stage.map((match) => ({
-    ...match,
-    matchday: inferred.get(match) ?? match.matchday,
-  }));
-}
-
 /** Once a pairing meets twice, only matchdays tell its meetings apart, so they may no longer shift. */
 function withRepeatsPinned(stage: Match[]): Match[] {
   return [...groupBy(stage, pairingKey).values()].flatMap((meetings) =>
@@ -80,7 +69,7 @@ export function settleSchedules(context: Context, meetings: Meetings): void {
       .map(withOneStageName)
       .map(withRepeatsPinned)
       .map((stage) => withoutWrongDates(stage, context, meetings))
-      .flatMap(withMatchdays);
+      .flatMap(inferMatchdays);
     for (const match of placeInOrderOfPlay(
       settled,
       seasons.get(seasonId).label,
