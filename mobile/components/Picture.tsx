@@ -1,12 +1,13 @@
 import { useRuntime } from "contexts/RuntimeContext";
 import { Image, type ImageContentFit, type ImageStyle } from "expo-image";
 import { useState, type ReactNode } from "react";
+import type { StyleProp } from "react-native";
 import { resolveAddress } from "utils/addresses";
 
 interface Props {
   url: string | null;
   fit: ImageContentFit;
-  style: ImageStyle;
+  style: StyleProp<ImageStyle>;
   /** Shown when there is no picture, or it fails to load. */
   placeholder: ReactNode;
 }

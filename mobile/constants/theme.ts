@@ -39,7 +39,7 @@ export const WHITE = "#ffffff";
 export const SCRIM = "#00000099";
 
 /** For two teams that have no colours, or whose colours clash. */
-export const NEUTRAL_KITS = { left: "#1f6fd0", right: "#c8500f" };
+export const NEUTRAL_KITS = { left: "#1f6fd0", right: "#bd4708" };
 
 export const SPACE = { tight: 4, inner: 8, gap: 12, section: 24 };
 export const RADIUS = {

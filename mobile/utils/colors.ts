@@ -8,9 +8,10 @@ extend([a11y, lab]);
 
 // On colord's scale, 0 is the same colour and 1 is black against white.
 const LEAST_DIFFERENCE = 0.15;
-const LEAST_CHART_CONTRAST = 2;
+const LEAST_CHART_CONTRAST = 3;
+const GREY_BELOW_SATURATION = 20;
 
-type Coloured = { color: string | null } | null;
+type Coloured = { color: string | null };
 
 export function textColorOn(ground: string): string {
   const color = colord(ground);
@@ -18,20 +19,27 @@ export function textColorOn(ground: string): string {
 }
 
 export function kitColors(teams: Pair<Coloured>): Pair<string> {
-  const { left, right } = mapPair(teams, (team) => team?.color);
+  const { left, right } = mapPair(teams, (team) => team.color);
   const distinct =
     left && right && colord(left).delta(right) >= LEAST_DIFFERENCE;
   return distinct ? { left, right } : NEUTRAL_KITS;
 }
 
-/** Kit colours for lines and bars. One that would vanish on the page is drawn in ink. */
+function visibleOnPage(kit: string, { page, ink }: Palette): string {
+  const step = colord(page).isLight() ? -0.02 : 0.02;
+  let color = colord(kit);
+  while (color.contrast(page) < LEAST_CHART_CONTRAST) {
+    // White or black would turn grey, which is the colour of a draw.
+    if (color.toHsl().s < GREY_BELOW_SATURATION) return ink;
+    color = color.lighten(step);
+  }
+  return color.toHex();
+}
+
+/** Kit colours for lines and bars, made lighter or darker where they would vanish on the page. */
 export function chartColors(
   teams: Pair<Coloured>,
   palette: Palette,
 ): Pair<string> {
-  return mapPair(kitColors(teams), (color) =>
-    colord(color).contrast(palette.page) >= LEAST_CHART_CONTRAST
-      ? color
-      : palette.ink,
-  );
+  return mapPair(kitColors(teams), (kit) => visibleOnPage(kit, palette));
 }

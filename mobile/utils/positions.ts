@@ -11,13 +11,12 @@ export function placesOf({ positions }: Pick<TeamStats, "positions">) {
 
 /** Whole numbers for an axis that runs from 1: both ends, and round ones between. */
 export function axisTicks(last: number): number[] {
-  const step =
-    [1, 2, 5].find((candidate) => last / candidate <= MOST_TICKS) ?? 10;
+  const step = [1, 5].find((candidate) => last / candidate <= MOST_TICKS) ?? 10;
   return Array.from({ length: last }, (_, index) => index + 1).filter(
     (tick) =>
       tick === 1 ||
       tick === last ||
-      (tick % step === 0 && Math.min(tick - 1, last - tick) > step / 2),
+      (tick % step === 0 && Math.min(tick - 1, last - tick) > step / 4),
   );
 }
 

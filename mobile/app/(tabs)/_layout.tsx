@@ -6,7 +6,7 @@ import { Tabs } from "expo-router/js-tabs";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const TABS = [
-  { route: "index", title: "VS", icon: "git-compare" },
+  { route: "index", title: "VS", icon: "football" },
   { route: "highlights", title: "Highlights", icon: "play-circle" },
   { route: "leagues", title: "Leagues", icon: "trophy" },
   { route: "players", title: "Players", icon: "person" },

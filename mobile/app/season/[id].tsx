@@ -1,3 +1,4 @@
+import { Credit } from "components/Footnote";
 import { Loaded } from "components/Loaded";
 import { DetailScreen } from "components/Screen/DetailScreen";
 import { Page } from "components/Screen/Page";
@@ -38,6 +39,7 @@ export default function SeasonRoute() {
   const { gutter } = useColumn();
   const [page, setPage] = useState<SeasonPage>("standings");
   const { season, pages, table } = useSeason(id, page);
+  const league = season.data?.league;
 
   return (
     <DetailScreen
@@ -47,6 +49,15 @@ export default function SeasonRoute() {
           : "Season"
       }
       remotes={[season, pages[page]]}
+      footer={
+        !!league?.credit && (
+          <View
+            style={{ paddingHorizontal: gutter, paddingVertical: SPACE.tight }}
+          >
+            <Credit sources={[league]} />
+          </View>
+        )
+      }
     >
       <View
         style={[
@@ -67,19 +78,17 @@ export default function SeasonRoute() {
             standings: <Standings season={detail} table={table} />,
             results: (
               <Loaded remote={pages.results} skeleton={matchesSkeleton}>
-                {(matches) => <Results season={detail} matches={matches} />}
+                {(matches) => <Results matches={matches} />}
               </Loaded>
             ),
             fixtures: (
               <Loaded remote={pages.fixtures} skeleton={matchesSkeleton}>
-                {(matches) => <Fixtures season={detail} matches={matches} />}
+                {(matches) => <Fixtures matches={matches} />}
               </Loaded>
             ),
             leaders: (
               <Loaded remote={pages.leaders} skeleton={rowsSkeleton}>
-                {(leaders) => (
-                  <SeasonLeaders season={detail} leaders={leaders} />
-                )}
+                {(leaders) => <SeasonLeaders leaders={leaders} />}
               </Loaded>
             ),
           })[page]

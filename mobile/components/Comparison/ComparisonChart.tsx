@@ -38,7 +38,7 @@ export function ComparisonChart({
   if (teams.left.id === teams.right.id) {
     return (
       <Message
-        icon="git-compare-outline"
+        icon="stats-chart-outline"
         title="Pick two different teams"
         hint={`Both sides are ${teams.left.name}.`}
       />

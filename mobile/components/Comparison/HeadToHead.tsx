@@ -33,7 +33,7 @@ export function HeadToHead({ teams, meetings }: Props) {
   if (results.length === 0) {
     return (
       <Message
-        icon="git-compare-outline"
+        icon="stats-chart-outline"
         title="No meetings"
         hint="We have no result between these two teams."
       />

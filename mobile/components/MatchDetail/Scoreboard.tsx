@@ -67,7 +67,7 @@ export function Scoreboard({ match }: { match: MatchDetail }) {
         )}
         <Button
           title="Compare"
-          icon="git-compare-outline"
+          icon="stats-chart-outline"
           kind="outlined"
           onPress={() => open(links.comparison(homeTeam.id, awayTeam.id))}
           style={layout.fill}

@@ -94,7 +94,8 @@ const useStyles = themed((palette) => ({
   card: { gap: SPACE.inner, padding: SPACE.gap, paddingRight: SPACE.tight },
   teams: { flex: 1, gap: 6 },
   when: {
-    width: 116,
+    width: "34%",
+    maxWidth: 160,
     gap: 2,
     paddingLeft: SPACE.tight,
     borderLeftWidth: StyleSheet.hairlineWidth,

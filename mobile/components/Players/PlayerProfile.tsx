@@ -39,7 +39,7 @@ export function PlayerProfile({ player }: { player: PlayerDetail }) {
         <PlayerFacts player={player} />
         <Button
           title="Compare with another player"
-          icon="git-compare-outline"
+          icon="stats-chart-outline"
           kind="outlined"
           onPress={() => open(links.rivalSearch(player.id))}
         />

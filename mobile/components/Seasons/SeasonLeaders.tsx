@@ -1,6 +1,4 @@
 import type { Leaders } from "@centrespot/core/records/leaders";
-import type { SeasonDetail } from "@centrespot/core/records/league";
-import { Credit } from "components/Footnote";
 import { Message } from "components/Message";
 import { Portrait } from "components/Portrait";
 import { Row } from "components/Row";
@@ -15,13 +13,7 @@ const LISTS = [
   { title: "Top assists", field: "assists", unit: "assist" },
 ] as const;
 
-export function SeasonLeaders({
-  season,
-  leaders,
-}: {
-  season: SeasonDetail;
-  leaders: Leaders;
-}) {
+export function SeasonLeaders({ leaders }: { leaders: Leaders }) {
   return (
     <GroupedList
       ruled
@@ -40,7 +32,6 @@ export function SeasonLeaders({
           hint="This season has no player figures. Try another season."
         />
       }
-      footer={<Credit sources={[season.league]} />}
       renderItem={({ rank, player, team, total, unit }) => (
         <Row
           title={player.name}

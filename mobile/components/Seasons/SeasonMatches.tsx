@@ -1,6 +1,4 @@
-import type { SeasonDetail } from "@centrespot/core/records/league";
 import type { Match } from "@centrespot/core/records/match";
-import { Credit } from "components/Footnote";
 import { MatchCard } from "components/Matches/MatchCard";
 import { Message } from "components/Message";
 import { GroupedList } from "components/Screen/GroupedList";
@@ -9,11 +7,10 @@ import { fixtureSections, resultSections } from "utils/matchSections";
 import { roundName } from "utils/matchWords";
 
 interface Props {
-  season: SeasonDetail;
   matches: readonly Match[];
 }
 
-export function Results({ season, matches }: Props) {
+export function Results({ matches }: Props) {
   return (
     <GroupedList
       sections={resultSections(matches)}
@@ -25,12 +22,11 @@ export function Results({ season, matches }: Props) {
           hint="No match has been played yet. Try the fixtures."
         />
       }
-      footer={<Credit sources={[season.league]} />}
     />
   );
 }
 
-export function Fixtures({ season, matches }: Props) {
+export function Fixtures({ matches }: Props) {
   return (
     <GroupedList
       sections={fixtureSections(matches, useToday())}
@@ -44,7 +40,6 @@ export function Fixtures({ season, matches }: Props) {
           hint="No match is left to play. Try the results."
         />
       }
-      footer={<Credit sources={[season.league]} />}
     />
   );
 }

@@ -1,5 +1,5 @@
 import type { SeasonDetail } from "@centrespot/core/records/league";
-import { Credit, Footnote } from "components/Footnote";
+import { Footnote } from "components/Footnote";
 import { Loaded } from "components/Loaded";
 import { Message } from "components/Message";
 import { Page } from "components/Screen/Page";
@@ -78,7 +78,6 @@ export function Standings({
                       have met home and away.
                     </Footnote>
                   )}
-                  <Credit sources={[season.league]} />
                 </View>
               </>
             )

@@ -7,6 +7,7 @@ import { usePref } from "hooks/usePref";
 import { StyleSheet, View } from "react-native";
 import { layout } from "styles/layout";
 import { useSurfaces } from "styles/surfaces";
+import { SwitchMark } from "./SwitchMark";
 
 const HIDE_SCORES = "Hide scores on highlights";
 const APPEARANCES = [
@@ -30,7 +31,7 @@ export function Preferences() {
       >
         <Icon name="eye-off-outline" />
         <Text style={layout.fill}>{HIDE_SCORES}</Text>
-        <Icon name={hideScores ? "checkbox" : "square-outline"} size={24} />
+        <SwitchMark on={hideScores} />
       </Touchable>
       <View style={styles.line}>
         <Icon name="contrast-outline" />

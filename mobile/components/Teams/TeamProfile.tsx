@@ -45,7 +45,7 @@ export function TeamProfile({
         />
         <Button
           title="Compare"
-          icon="git-compare-outline"
+          icon="stats-chart-outline"
           onPress={compare}
           style={layout.fill}
         />

@@ -1,5 +1,5 @@
 import type { TeamRef } from "@centrespot/core/records/team";
-import { Crest } from "components/Crest";
+import { Picture } from "components/Picture";
 import { Text } from "components/Text";
 import { Touchable } from "components/Touchable";
 import { RADIUS } from "constants/theme";
@@ -36,9 +36,12 @@ export function TwoTeamHeader({ teams }: { teams: Pair<TeamRef> }) {
           onPress={() => open(links.team(teams[side].id))}
           style={[layout.centred, styles.half]}
         >
-          <View style={[styles.ghost, { [side]: -20 }]}>
-            <Crest url={teams[side].crestUrl} size={104} />
-          </View>
+          <Picture
+            url={teams[side].crestUrl}
+            fit="contain"
+            placeholder={null}
+            style={[styles.ghost, { [side]: -20 }]}
+          />
           <Text
             size={28}
             weight="bold"
@@ -69,7 +72,7 @@ const useStyles = themed((palette) => ({
     overflow: "hidden",
   },
   half: { flex: 1, alignSelf: "stretch", paddingHorizontal: 22 },
-  ghost: { position: "absolute", opacity: 0.25 },
+  ghost: { position: "absolute", width: 104, height: 104, opacity: 0.25 },
   versus: {
     position: "absolute",
     width: 32,
