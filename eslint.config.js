@@ -49,7 +49,7 @@ export default defineConfig(
     "**/test-results",
   ]),
   {
-    files: ["{mobile,dev/standIns}/**/*.{js,ts,tsx}", "dev/*.{cjs,ts,tsx}"],
+    files: ["{mobile,dev/standIns}/**/*.{js,ts,tsx}", "dev/index.tsx"],
     extends: [expo],
     // tsc checks imports, and knows the root-style paths.
     rules: { "import/no-unresolved": "off", "import/namespace": "off" },
