@@ -7,6 +7,8 @@ import type { FastifyReply } from "fastify";
 const CACHE_CONTROL = "public, max-age=0, s-maxage=5";
 // Anything smaller fits one packet as it is.
 const MIN_COMPRESSED_BYTES = 1024;
+// Under half the time of the default level, for up to a fifth more bytes.
+const GZIP_OPTIONS = { level: 3 };
 const GZIP_ALLOWANCE = 0.25;
 
 /** Node cuts small buffers from shared slabs, and keeping one would keep its whole slab. */
@@ -49,7 +51,7 @@ export class StoredReply {
     ) {
       return reply.send(this.#json);
     }
-    this.#gzipped ??= detached(gzipSync(this.#json));
+    this.#gzipped ??= detached(gzipSync(this.#json, GZIP_OPTIONS));
     return reply.header("content-encoding", "gzip").send(this.#gzipped);
   }
 }

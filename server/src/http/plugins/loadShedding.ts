@@ -13,6 +13,8 @@ export const MAX_WAITING_QUERIES = 1000;
 export const loadShedding = plugin<Settings>(async (app, settings) => {
   await app.register(underPressure, {
     maxEventLoopDelay: settings.MAX_EVENT_LOOP_DELAY_MS,
+    // Shedding lasts until the next sample, so a refused client returns after it.
+    sampleInterval: RETRY_AFTER_SECONDS * 1000,
     message: BUSY,
     retryAfter: RETRY_AFTER_SECONDS,
   });
