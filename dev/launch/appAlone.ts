@@ -1,4 +1,5 @@
-import { announce, startExpo } from "./expo";
+import { announce } from "./announce";
+import { startExpo } from "./expo";
 import { requireFreePort } from "./ports";
 import { launch } from "./processes";
 import { readAppSettings } from "./settings";

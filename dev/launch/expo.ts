@@ -1,4 +1,3 @@
-import { networkInterfaces } from "node:os";
 import { firstReplyFrom } from "./ports";
 import { startProcess } from "./processes";
 
@@ -19,23 +18,10 @@ export async function startExpo(
     cwd: new URL("..", import.meta.url),
     env: { ...OFFLINE, ...process.env, ...settings },
   });
+  console.log("Building the app, which takes longest the first time…");
   const origin = `http://localhost:${port}`;
   const bundle = /<script src="([^"]+)"/.exec(
     await firstReplyFrom(origin),
   )?.[1];
   if (bundle) await firstReplyFrom(new URL(bundle, origin));
-}
-
-export function announce(port: number, content: string): void {
-  const phoneLinks = Object.values(networkInterfaces())
-    .flatMap((addresses = []) => addresses)
-    .filter(({ family, internal }) => family === "IPv4" && !internal)
-    .map(({ address }) => `exp://${address}:${port}`);
-  console.log(`
-Centrespot is ready. Ctrl-C stops it.
-
-  In a browser   http://localhost:${port}
-  In Expo Go     ${phoneLinks.join(" or ") || "once this computer is on a network"}
-  Content        ${content}
-`);
 }

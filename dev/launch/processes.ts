@@ -8,6 +8,7 @@ const STOP_SIGNALS: NodeJS.Signals[] = ["SIGINT", "SIGTERM", "SIGHUP"];
 // Ctrl-C reaches the children too, and a second signal would make them complain.
 const OWN_EXIT_MS = 500;
 const FORCED_EXIT_MS = 5000;
+const PARENT_CHECK_MS = 500;
 
 const running = new Set<ChildProcess>();
 let isStopping = false;
@@ -48,10 +49,19 @@ export function startProcess(
   });
 }
 
+function stopWhenAsked(): void {
+  for (const signal of STOP_SIGNALS) process.on(signal, () => void stopAll(0));
+  // npm hands a signal to its shell, which may end without passing it on.
+  const parent = process.ppid;
+  setInterval(() => {
+    if (process.ppid !== parent) void stopAll(0);
+  }, PARENT_CHECK_MS).unref();
+}
+
 /** Runs a launcher. A fault that the developer can put right gets one line. */
 export async function launch(start: () => Promise<void>): Promise<void> {
   config({ quiet: true });
-  for (const signal of STOP_SIGNALS) process.on(signal, () => void stopAll(0));
+  stopWhenAsked();
   try {
     await start();
   } catch (error) {

@@ -49,6 +49,15 @@ describe.each([
     expect(matches.some(({ timeConfirmed }) => !timeConfirmed)).toBe(true);
   });
 
+  it("has Real Madrid and Barcelona meeting tomorrow", () => {
+    const { kickoff } = matches.find(
+      (match) =>
+        !match.play && clubsIn(match).sort().join() === "Barcelona,Real Madrid",
+    );
+    const tomorrow = sample.now.setZone("Europe/Madrid").plus({ days: 1 });
+    expect(kickoff.toISODate()).toBe(tomorrow.toISODate());
+  });
+
   it("finishes nothing in the future", () => {
     const kickoffs = matches.filter(isFinished).map(({ kickoff }) => +kickoff);
     expect(Math.max(...kickoffs)).toBeLessThanOrEqual(

@@ -23,6 +23,9 @@ import {
 import { afterAll, beforeAll, describe, expect, it } from "vitest";
 import { writeSample } from "../sample/writeSample";
 
+// The live match then kicks off in the hour that repeats as the clocks go back.
+const NOW = new Date("2025-10-26T02:30:00Z");
+
 const folder = mkdtempSync(join(tmpdir(), "centrespot-sample-"));
 let database: TestDatabase;
 let summary: ImportSummary;
@@ -30,9 +33,9 @@ let content: Content;
 
 beforeAll(async () => {
   database = await createTestDatabase();
-  const { sheetsDir } = await writeSample(folder, new Date());
+  const { sheetsDir } = await writeSample(folder, NOW);
   summary = await importPaths(database.db, [sheetsDir]);
-  content = openContent(database.db);
+  content = openContent(database.db, () => NOW);
 });
 
 afterAll(async () => {

@@ -66,7 +66,7 @@ function winHeadlines({ home, away, play }: FinishedMatch): string[] {
     );
   const byGround = homeWon
     ? `${loser} come unstuck at ${winner}`
-    : `${winner} leave ${loser} with the points`;
+    : `${winner} take the points at ${loser}`;
   return [...byMargin, ...byScorer, byGround];
 }
 

@@ -39,7 +39,8 @@ function labelOf(opening: DateTime): string {
 }
 
 function kickoffOn(day: DateTime, league: League, slot: number): DateTime {
-  const times = league.kickoffs[day.weekday < SATURDAY ? "weekday" : "weekend"];
+  const { weekday, weekend } = league.kickoffs;
+  const times = (day.weekday < SATURDAY ? weekday : weekend).split(" ");
   const time = Duration.fromISOTime(times[slot % times.length] ?? "");
   return day.set({
     hour: time.hours,

@@ -31,20 +31,26 @@ function lacksLineups({ home, away }: Pairing<Team>, calendar: Calendar) {
   return calendar.currentMatchday === null && !isBig;
 }
 
-/** The first two teams, who are the great rivals, always have a meeting coming up. */
+/** The first two teams are the great rivals. In a current season they meet tomorrow. */
 export function drawFixtures(
   teams: Team[],
   calendar: Calendar,
   random: Random,
 ): Fixture[] {
   const { currentMatchday } = calendar;
-  const entrants = [...teams.slice(0, 2), ...random.shuffle(teams.slice(2))];
-  const rivalsMatchday = (currentMatchday ?? random.integer(6, 12)) + 1;
+  const rivals = teams.slice(0, 2);
+  const isDerby = ({ home, away }: Pairing<Team>) =>
+    rivals.includes(home) && rivals.includes(away);
+  const entrants = [...rivals, ...random.shuffle(teams.slice(2))];
+  const rivalsMatchday = currentMatchday ?? random.integer(7, 13);
   const lastConfirmed = (currentMatchday ?? Infinity) + CONFIRMED_MATCHDAYS;
 
   return roundRobin(entrants, rivalsMatchday).flatMap((pairings, index) => {
     const matchday = index + 1;
-    return random.shuffle(pairings).map((pairing, slot) => ({
+    const derbyLast = random
+      .shuffle(pairings)
+      .sort((a, b) => Number(isDerby(a)) - Number(isDerby(b)));
+    return derbyLast.map((pairing, slot) => ({
       ...pairing,
       matchday,
       slot,

@@ -7,7 +7,8 @@ export interface League {
   aliases: string;
   size: number;
   zones: string;
-  kickoffs: Record<"weekend" | "weekday", string[]>;
+  /** The times that a matchday's matches take in turn. */
+  kickoffs: Record<"weekend" | "weekday", string>;
   logo: LogoDesign;
 }
 
@@ -24,8 +25,8 @@ export const LEAGUES: League[] = [
     size: 20,
     zones: `${EUROPE}|18-20 Relegation`,
     kickoffs: {
-      weekend: ["15:00", "12:30", "15:00", "17:30"],
-      weekday: ["20:00", "19:30", "19:45"],
+      weekend: "12:30 12:30 15:00 15:00 15:00 15:00 17:30 14:00 14:00 16:30",
+      weekday: "20:00 19:30 19:45",
     },
     logo: { color: "#4b1a78", trim: "#2ee6a8", emblem: "crown" },
   },
@@ -37,8 +38,8 @@ export const LEAGUES: League[] = [
     size: 20,
     zones: `${EUROPE}|18-20 Relegation`,
     kickoffs: {
-      weekend: ["21:00", "14:00", "16:15", "18:30"],
-      weekday: ["21:00", "19:00"],
+      weekend: "14:00 14:00 16:15 18:30 16:15 18:30 21:00 16:15 18:30 21:00",
+      weekday: "21:00 19:00 21:30",
     },
     logo: { color: "#e8491d", trim: "#ffc928", emblem: "ball" },
   },
@@ -50,8 +51,8 @@ export const LEAGUES: League[] = [
     size: 18,
     zones: `${EUROPE}|16-16 Relegation play-off|17-18 Relegation`,
     kickoffs: {
-      weekend: ["15:30", "15:30", "15:30", "18:30"],
-      weekday: ["20:30", "18:30"],
+      weekend: "15:30 15:30 15:30 15:30 15:30 15:30 18:30 15:30 17:30",
+      weekday: "20:30 18:30",
     },
     logo: { color: "#b80d1c", trim: "#ffce00", emblem: "star" },
   },
