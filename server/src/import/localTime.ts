@@ -1,9 +1,17 @@
 import { DateTime } from "luxon";
+import { memoize } from "./memoize";
+
+// Asking the system for a zone's offset is slow, and many matches share a kickoff.
+const readerFor = memoize((zone: string) =>
+  memoize((iso: string) => {
+    const local = DateTime.fromISO(iso, { zone });
+    return { instant: local.toJSDate(), day: local.toISODate() };
+  }),
+);
 
 /** `clock` is an ISO time, read in the zone unless it has an offset of its own. */
 export function atLocalTime(day: string, clock: string, zone: string) {
-  const local = DateTime.fromISO(`${day}T${clock}`, { zone });
-  return { instant: local.toJSDate(), day: local.toISODate() };
+  return readerFor(zone)(`${day}T${clock}`);
 }
 
 /** The time on the zone's clocks, with its offset in the hour that a clock change repeats. */

@@ -2,10 +2,10 @@
 export function memoize<Key, Value>(
   compute: (key: Key) => Value,
 ): (key: Key) => Value {
-  const known = new Map<Key, { value: Value }>();
+  const known = new Map<Key, Value>();
   return (key) => {
-    let entry = known.get(key);
-    if (!entry) known.set(key, (entry = { value: compute(key) }));
-    return entry.value;
+    let value = known.get(key);
+    if (value === undefined) known.set(key, (value = compute(key)));
+    return value;
   };
 }

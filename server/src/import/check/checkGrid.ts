@@ -78,24 +78,23 @@ function checkOverflow(
   }
 }
 
-/** Undefined when a required cell is unreadable. Any other row goes on, to show its other problems. */
-function readRow(
-  place: RowPlace,
+/** False when a required cell is unreadable. Any other row goes on, to show its other problems. */
+function fillRow(
+  row: RowPlace & Record<string, unknown>,
   cells: string[],
   readers: ColumnReader[],
   problems: Problems,
-): RowPlace | undefined {
-  const row: RowPlace & Record<string, unknown> = { ...place };
+): boolean {
   let usable = true;
   for (const { name, heading, position, read, required } of readers) {
     const { value, fault } = read(cells[position] ?? "");
-    row[name] = value;
+    if (value !== undefined) row[name] = value;
     if (fault === undefined) continue;
-    problems.error(place, fault, heading);
+    problems.error(row, fault, heading);
     row.flawed = true;
     usable &&= !required;
   }
-  return usable ? row : undefined;
+  return usable;
 }
 
 /** Turns a grid's text into typed rows, and reports every cell that it cannot read. */
@@ -108,11 +107,18 @@ export function checkGrid(
   if (!header) return undefined;
   const { file, kind, firstRow, leagueHint } = grid;
   const readers = columnReaders(grid, header, options);
+  // Copies of one object share its layout. Rows grown a key at a time are several times as large and slow.
+  const blank = Object.fromEntries(
+    ["file", "row", "flawed", ...readers.map(({ name }) => name)].map((key) => [
+      key,
+      undefined,
+    ]),
+  );
   const rows = grid.cells.flatMap((cells, index) => {
     if (index <= header.rowIndex || !holdsData(cells, header)) return [];
-    const place = { file, row: firstRow + index, flawed: false };
-    checkOverflow(place, cells, header, problems);
-    return readRow(place, cells, readers, problems) ?? [];
+    const row = { ...blank, file, row: firstRow + index, flawed: false };
+    checkOverflow(row, cells, header, problems);
+    return fillRow(row, cells, readers, problems) ? row : [];
   });
   // Each value came from its column's own reader, which is what `Row` describes.
   const typedRows = rows as Sheet["rows"];

@@ -21,28 +21,36 @@ function differingColumns(a: object, b: object): string[] {
     .filter((column) => !NOT_CONTENT.has(column));
 }
 
-/** One of a file's rows for each record. An exact repeat is a warning, and a different row an error. */
+/** A second row for one record: a warning if it says the same, and an error if not. */
+export function reportRepeat(
+  first: RowPlace,
+  repeat: RowPlace,
+  problems: Problems,
+  fix = "Keep one of them.",
+): void {
+  const [column] = differingColumns(first, repeat);
+  const earlier = describeRow(first);
+  if (column === undefined) {
+    problems.warn(repeat, `This repeats ${earlier}, and counts once.`);
+  } else {
+    problems.error(
+      repeat,
+      `This is the same record as ${earlier}, with a different value. ${fix}`,
+      column,
+    );
+  }
+}
+
+/** The first of a file's rows for each record. */
 export function distinctRows<Row extends RowPlace>(
   rows: readonly Row[],
   recordOf: (row: Row) => (string | number | null | undefined)[],
   problems: Problems,
-  fix = "Keep one of them.",
+  fix?: string,
 ): Row[] {
   const byRecord = groupBy(rows, (row) => recordOf(row).join("\n"));
   return [...byRecord.values()].map(([first, ...repeats]) => {
-    for (const repeat of repeats) {
-      const [column] = differingColumns(first, repeat);
-      const earlier = describeRow(first);
-      if (column === undefined) {
-        problems.warn(repeat, `This repeats ${earlier}, and counts once.`);
-      } else {
-        problems.error(
-          repeat,
-          `This is the same record as ${earlier}, with a different value. ${fix}`,
-          column,
-        );
-      }
-    }
+    for (const repeat of repeats) reportRepeat(first, repeat, problems, fix);
     return first;
   });
 }

@@ -21,6 +21,10 @@ export interface ClubName {
 
 const WITH_SUFFIX = /^(.+) \(([^()]{3,})\)$/;
 
+function hasName(club: Team, name: string, form: (name: string) => string) {
+  return namesOf(club).some((each) => form(each) === form(name));
+}
+
 /** A country's own clubs or, failing any, those that play across its border. */
 export function playingIn(clubs: Team[], country: string): Team[] {
   return firstFound(
@@ -81,12 +85,10 @@ export class Clubs {
 
   /** Clubs of any country that answer to the name. Within a country, an exact spelling shuts out the rest. */
   answeringTo(name: string): Team[] {
-    const has = (club: Team, form: (name: string) => string) =>
-      namesOf(club).some((each) => form(each) === form(name));
     const alike = [...this.idsByKey(this.keyOf(name))]
       .flatMap((id) => this.context.drafts.teams.find(id) ?? [])
-      .filter((club) => has(club, this.keyOf));
-    const exact = alike.filter((club) => has(club, this.spellingOf));
+      .filter((club) => hasName(club, name, this.keyOf));
+    const exact = alike.filter((club) => hasName(club, name, this.spellingOf));
     const loose = alike.filter(
       (club) =>
         !exact.some(({ country }) => country === club.country) &&

@@ -1,5 +1,4 @@
 import { foldName } from "@centrespot/core/names/fold";
-import { groupBy } from "@centrespot/core/rules/collections";
 import { isAnyOf } from "../../../db/bulk";
 import { seasons as seasonsTable } from "../../../db/schema/competitions";
 import {
@@ -14,6 +13,7 @@ import type { League, Season } from "../../compare/drafts";
 import { sortedBy } from "../choose";
 import type { Context } from "../context";
 import { distinctRows } from "../distinctRows";
+import { groupByColumns } from "../groupByColumns";
 import { overlay } from "../overlay";
 import { FOUNDING_KINDS, type Leagues } from "./leagues";
 
@@ -29,8 +29,8 @@ export interface Competition {
   season: Season;
 }
 
-const asWritten = (row: SeasonRow) =>
-  `${row.league}\n${row.league_country}\n${row.season}`;
+const bySeason = <R extends SeasonRow>(rows: readonly R[]) =>
+  groupByColumns(rows, ["league", "league_country", "season"]);
 
 export function namesSeason<R extends Partial<SeasonRow>>(
   row: R,
@@ -56,9 +56,9 @@ export class Seasons {
     const founding = rowsOf(sheets, ...FOUNDING_KINDS, "adjustments").filter(
       isKept,
     );
-    for (const [, [row]] of sortedBy(
-      groupBy(founding, asWritten),
-      ([key]) => key,
+    for (const [row] of sortedBy(
+      bySeason(founding),
+      ([{ season }]) => season,
     )) {
       seasons.addImplied(row);
     }
@@ -85,9 +85,7 @@ export class Seasons {
   }
 
   idsIn(rows: readonly SeasonRow[]): string[] {
-    return [...groupBy(rows, asWritten).values()].flatMap(
-      ([row]) => this.find(row)?.season.id ?? [],
-    );
+    return bySeason(rows).flatMap(([row]) => this.find(row)?.season.id ?? []);
   }
 
   /** Rows by their season. Those whose season is unknown are reported and left out. */
@@ -95,7 +93,7 @@ export class Seasons {
     rows: readonly R[],
   ): (Competition & { rows: R[] })[] {
     const groups = new Map<string, Competition & { rows: R[] }>();
-    for (const alike of groupBy(rows, asWritten).values()) {
+    for (const alike of bySeason(rows)) {
       const competition = this.find(alike[0]);
       if (competition) {
         const { id } = competition.season;

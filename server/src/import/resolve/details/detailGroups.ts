@@ -5,17 +5,23 @@ import { memoize } from "../../memoize";
 import { describeCompetition, type Competition } from "../competitions/seasons";
 import type { Context } from "../context";
 import type { Directories } from "../directories";
+import { groupByColumns } from "../groupByColumns";
 
 export type DetailRow = Row<"events" | "lineups">;
 
-/** One file's events or lineups rows for one match. */
-export interface DetailGroup<R extends DetailRow> {
+export interface Located<R extends DetailRow> {
+  row: R;
   match: Match;
-  rows: [R & { teamId: string }, ...(R & { teamId: string })[]];
+  teamId: string;
 }
 
-const asWritten = (row: DetailRow) =>
-  `${row.home}\n${row.away}\n${row.stage}\n${row.matchday}`;
+/** One file's events or lineups rows for each match. */
+export type ByMatch<R extends DetailRow> = Map<
+  Match,
+  [Located<R>, ...Located<R>[]]
+>;
+
+const MATCH_COLUMNS = ["home", "away", "stage", "matchday"] as const;
 
 function findMatch(
   row: DetailRow,
@@ -59,8 +65,7 @@ function locateRows<R extends DetailRow>(
   );
   return rows.flatMap((row) => {
     const [side, bothSides] = sideNamed(row.team);
-    if (side && !bothSides)
-      return { ...row, teamId: side.id, matchId: match.id };
+    if (side && !bothSides) return { row, match, teamId: side.id };
     context.problems.error(
       row,
       `"${row.team}" is not one of the teams in ${row.home} v ${row.away}. Give the player's own team.`,
@@ -75,26 +80,26 @@ export function groupByMatch<R extends DetailRow>(
   sheets: (Pick<Sheet, "kind"> & { rows: R[] })[],
   context: Context,
   directories: Directories,
-): DetailGroup<R>[] {
-  const groups = new Map<string, DetailGroup<R>>();
+): ByMatch<R> {
+  const groups: ByMatch<R> = new Map();
   for (const sheet of sheets) {
     const located = directories.seasons
       .group(sheet.rows)
       .flatMap(({ rows, ...competition }) =>
-        [...groupBy(rows, asWritten).values()].flatMap((alike) =>
+        groupByColumns(rows, MATCH_COLUMNS).flatMap((alike) =>
           locateRows(alike, competition, context, directories),
         ),
       );
-    for (const [matchId, rows] of groupBy(located, (row) => row.matchId)) {
-      const replaced = groups.get(matchId)?.rows[0];
+    for (const [match, own] of groupBy(located, ({ match }) => match)) {
+      const replaced = groups.get(match)?.[0].row;
       if (replaced) {
         context.problems.warn(
           replaced,
-          `The match's ${sheet.kind} are also in ${rows[0].file}, which replaces these.`,
+          `The match's ${sheet.kind} are also in ${own[0].row.file}, which replaces these.`,
         );
       }
-      groups.set(matchId, { match: context.drafts.matches.get(matchId), rows });
+      groups.set(match, own);
     }
   }
-  return [...groups.values()];
+  return groups;
 }

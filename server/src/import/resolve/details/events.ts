@@ -4,17 +4,14 @@ import { byMatchTime } from "@centrespot/core/rules/timeline";
 import { isKept, isRemoval, type Row } from "../../check/sheet";
 import type { Drafts, Match, MatchEvent } from "../../compare/drafts";
 import type { FindPlayer, Mention } from "../players/mentions";
-import type { DetailGroup } from "./detailGroups";
+import type { Located } from "./detailGroups";
 import { replaceSet } from "./replaceSet";
 
-export type EventGroup = DetailGroup<Row<"events">>;
-type EventRow = EventGroup["rows"][0];
+type EventRow = Located<Row<"events">>;
 
-function mentionsIn(
-  row: EventRow,
-  match: Match,
-): [Mention] | [Mention, Mention] {
-  const { teamId, related_player: name, related_player_id: editorId } = row;
+/** The player and, where there is one, the related player. */
+export function eventMentions({ row, match, teamId }: EventRow): Mention[] {
+  const { related_player: name, related_player_id: editorId } = row;
   const player = {
     row,
     column: "player",
@@ -28,22 +25,15 @@ function mentionsIn(
     : [player, { ...player, column: "related_player", name, editorId }];
 }
 
-export function eventMentions({ match, rows }: EventGroup): Mention[] {
-  return rows.flatMap((row) => mentionsIn(row, match));
-}
-
-function toEvent(
-  row: EventRow,
-  match: Match,
-  findPlayer: FindPlayer,
-): MatchEvent {
-  const [player, related] = mentionsIn(row, match).map(findPlayer);
+function toEvent(located: EventRow, findPlayer: FindPlayer): MatchEvent {
+  const { row, match, teamId } = located;
+  const [player, related] = eventMentions(located).map(findPlayer);
   return {
     matchId: match.id,
     ordinal: 0,
     ...row.minute,
     type: row.type,
-    teamId: row.teamId,
+    teamId,
     playerId: player?.id ?? null,
     playerName: row.player,
     relatedPlayerId: related?.id ?? null,
@@ -80,15 +70,16 @@ function inOrder(a: MatchEvent, b: MatchEvent): number {
 
 export function applyEvents(
   { events }: Drafts,
-  { match, rows }: EventGroup,
+  match: Match,
+  rows: EventRow[],
   findPlayer: FindPlayer,
 ): void {
-  const toEvents = (some: EventRow[]) =>
-    some.map((row) => toEvent(row, match, findPlayer));
+  const eventsThat = (test: typeof isKept) =>
+    rows.filter(({ row }) => test(row)).map((row) => toEvent(row, findPlayer));
   replaceSet(events, {
     matchId: match.id,
-    kept: toEvents(rows.filter(isKept)).sort(inOrder),
-    removed: toEvents(rows.filter(isRemoval)),
+    kept: eventsThat(isKept).sort(inOrder),
+    removed: eventsThat(isRemoval),
     identity,
   });
 }

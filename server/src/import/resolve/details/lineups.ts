@@ -1,84 +1,101 @@
-import { groupBy } from "@centrespot/core/rules/collections";
+import { compareText } from "@centrespot/core/rules/collections";
 import { isKept, isRemoval, type Row } from "../../check/sheet";
 import type { LineupEntry, Match } from "../../compare/drafts";
 import type { Problems } from "../../problems";
-import { sortedBy } from "../choose";
 import type { Context } from "../context";
-import { distinctRows } from "../distinctRows";
+import { reportRepeat } from "../distinctRows";
 import type { FindPlayer, Mention } from "../players/mentions";
-import type { DetailGroup } from "./detailGroups";
+import { TELL_NAMESAKES_APART } from "../players/players";
+import type { Located } from "./detailGroups";
 import { replaceSet } from "./replaceSet";
 
-type LineupGroup = DetailGroup<Row<"lineups">>;
-type LineupRow = LineupGroup["rows"][0];
+type LineupRow = Located<Row<"lineups">>;
 
 const STARTERS = 11;
 
-function mentionIn(row: LineupRow, match: Match): Mention {
+export function lineupMention({ row, match, teamId }: LineupRow): Mention {
   return {
     row,
     column: "player",
     name: row.player,
     editorId: row.player_id,
-    teamId: row.teamId,
+    teamId,
     match,
   };
 }
 
-export function lineupMentions({ match, rows }: LineupGroup): Mention[] {
-  return rows.map((row) => mentionIn(row, match));
-}
-
-function checkStarters(rows: LineupRow[], problems: Problems): void {
-  const starting = rows.filter(({ starter }) => starter);
-  for (const starters of groupBy(starting, ({ teamId }) => teamId).values()) {
-    const extra = starters[STARTERS];
-    if (!extra) continue;
-    problems.error(
-      extra,
-      `${extra.team} has ${starters.length} starters in ${extra.home} v ${extra.away}, and a team has at most eleven. Set starter to no for its substitutes.`,
-      "starter",
-    );
-  }
-}
-
-export function applyLineups(
-  { drafts, problems }: Context,
-  { match, rows }: LineupGroup,
-  findPlayer: FindPlayer,
-): void {
-  const playerIdOf = (row: LineupRow) =>
-    findPlayer(mentionIn(row, match))?.id ?? null;
-  const toEntry = (row: LineupRow): LineupEntry => ({
+function toEntry(located: LineupRow, findPlayer: FindPlayer): LineupEntry {
+  const { row, match, teamId } = located;
+  return {
     matchId: match.id,
     ordinal: 0,
-    teamId: row.teamId,
-    playerId: playerIdOf(row),
+    teamId,
+    playerId: findPlayer(lineupMention(located))?.id ?? null,
     playerName: row.player,
     shirt: row.shirt ?? null,
     position: row.position ?? null,
     starter: row.starter,
-  });
-  const kept = distinctRows(
-    rows.filter(isKept),
-    (row) => [playerIdOf(row) ?? row.row],
-    problems,
-    "Keep one of them or, for namesakes, give each a player_id.",
+  };
+}
+
+const particulars = ({
+  teamId,
+  starter,
+  shirt,
+  position,
+  playerId,
+}: LineupEntry) => [starter, shirt, position, teamId, playerId].join();
+
+/** Any fixed order does, so that the order of rows changes nothing. */
+function inOrder(a: LineupEntry, b: LineupEntry): number {
+  return (
+    compareText(a.playerName, b.playerName) ||
+    compareText(particulars(a), particulars(b))
   );
-  checkStarters(kept, problems);
+}
+
+/** Each player once, and no more than eleven starters a side. */
+function checkedEntries(
+  rows: LineupRow[],
+  findPlayer: FindPlayer,
+  problems: Problems,
+): LineupEntry[] {
+  const rowOfPlayer = new Map<string | null, Row<"lineups">>();
+  const starters = new Map<string, number>();
+  return rows.flatMap((located) => {
+    const { row, teamId } = located;
+    const entry = toEntry(located, findPlayer);
+    const earlier = entry.playerId && rowOfPlayer.get(entry.playerId);
+    if (earlier) {
+      reportRepeat(earlier, row, problems, TELL_NAMESAKES_APART);
+      return [];
+    }
+    rowOfPlayer.set(entry.playerId, row);
+    const starting = (starters.get(teamId) ?? 0) + Number(row.starter);
+    starters.set(teamId, starting);
+    if (row.starter && starting > STARTERS) {
+      problems.error(
+        row,
+        `${row.team} has more than eleven starters in ${row.home} v ${row.away}. Set starter to no for its substitutes.`,
+        "starter",
+      );
+    }
+    return entry;
+  });
+}
+
+export function applyLineups(
+  { drafts, problems }: Context,
+  match: Match,
+  rows: LineupRow[],
+  findPlayer: FindPlayer,
+): void {
+  const kept = rows.filter(({ row }) => isKept(row));
+  const removed = rows.filter(({ row }) => isRemoval(row));
   replaceSet(drafts.lineups, {
     matchId: match.id,
-    kept: sortedBy(kept.map(toEntry), (entry) =>
-      [
-        entry.playerName,
-        entry.teamId === match.homeTeamId,
-        entry.starter,
-        entry.shirt,
-        entry.position,
-        entry.playerId,
-      ].join(),
-    ),
-    removed: rows.filter(isRemoval).map(toEntry),
+    kept: checkedEntries(kept, findPlayer, problems).sort(inOrder),
+    removed: removed.map((row) => toEntry(row, findPlayer)),
     identity: (entry) =>
       `${entry.teamId} ${entry.playerId ?? entry.playerName}`,
   });

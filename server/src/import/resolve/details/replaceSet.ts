@@ -16,11 +16,11 @@ export function replaceSet<Detail extends MatchDetail>(
 ): void {
   const gone = new Set(removed.map(identity));
   const stored = sets.find(matchId)?.rows ?? [];
-  const details =
-    kept.length > 0 ? kept : stored.filter((each) => !gone.has(identity(each)));
-  if (details.length === 0) return sets.remove(matchId);
-  sets.put({
-    id: matchId,
-    rows: details.map((detail, ordinal) => ({ ...detail, ordinal })),
-  });
+  const rows =
+    kept.length > 0
+      ? kept
+      : structuredClone(stored).filter((row) => !gone.has(identity(row)));
+  rows.forEach((row, index) => (row.ordinal = index));
+  if (rows.length > 0) sets.put({ id: matchId, rows });
+  else sets.remove(matchId);
 }

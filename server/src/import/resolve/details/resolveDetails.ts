@@ -1,6 +1,6 @@
 import { isAnyOf } from "../../../db/bulk";
 import { matchEvents } from "../../../db/schema/matches";
-import { sheetsOf } from "../../check/sheet";
+import { sheetsOf, type Row } from "../../check/sheet";
 import { idsOf } from "../../compare/draft";
 import type { Context } from "../context";
 import type { Directories } from "../directories";
@@ -11,23 +11,22 @@ import {
   locatePlayerStats,
   statsMention,
 } from "../players/playerStats";
-import { groupByMatch } from "./detailGroups";
-import { applyEvents, eventMentions, type EventGroup } from "./events";
+import { groupByMatch, type ByMatch } from "./detailGroups";
+import { applyEvents, eventMentions } from "./events";
 import { checkGoalCount } from "./goalCount";
-import { applyLineups, lineupMentions } from "./lineups";
+import { applyLineups, lineupMention } from "./lineups";
 
 /** New events must fit the score, and a new score the stored events. */
 async function checkGoalCounts(
   { drafts, problems }: Context,
   { meetings }: Directories,
-  groups: EventGroup[],
+  eventRows: ByMatch<Row<"events">>,
 ): Promise<void> {
   const { changed } = drafts.matches.compare();
   await drafts.events.load(isAnyOf(matchEvents.matchId, idsOf(changed)));
-  const eventRows = new Map(groups.map(({ match, rows }) => [match, rows[0]]));
   for (const match of new Set([...changed, ...eventRows.keys()])) {
     const source = meetings.sourceOf(match);
-    const place = eventRows.get(match) ?? source;
+    const place = eventRows.get(match)?.[0].row ?? source;
     if (!place || source?.flawed) continue;
     checkGoalCount(
       match,
@@ -52,17 +51,16 @@ export async function resolveDetails(
   );
   const stats = locatePlayerStats(context, directories);
   const findPlayer = await identifyMentions(context, directories.players, [
-    ...lineups.flatMap(lineupMentions),
-    ...events.flatMap(eventMentions),
+    ...[...lineups.values()].flatMap((rows) => rows.map(lineupMention)),
+    ...[...events.values()].flatMap((rows) => rows.flatMap(eventMentions)),
     ...stats.flat().map(statsMention),
   ]);
 
-  await loadDetails(
-    drafts,
-    [...events, ...lineups].map(({ match }) => match.id),
-  );
-  for (const group of events) applyEvents(drafts, group, findPlayer);
-  for (const group of lineups) applyLineups(context, group, findPlayer);
+  await loadDetails(drafts, idsOf([...events.keys(), ...lineups.keys()]));
+  for (const [match, rows] of events)
+    applyEvents(drafts, match, rows, findPlayer);
+  for (const [match, rows] of lineups)
+    applyLineups(context, match, rows, findPlayer);
   await applyPlayerStats(context, stats, findPlayer);
   await checkGoalCounts(context, directories, events);
 }

@@ -66,11 +66,7 @@ function checkIds(
   players: Players,
   mentions: Mention[],
 ): void {
-  const alike = groupBy(
-    mentions,
-    ({ name, editorId }) => `${editorId} ${name}`,
-  );
-  for (const [{ row, column, name, editorId }] of alike.values()) {
+  for (const { row, column, name, editorId } of mentions) {
     const player = players.withId(editorId);
     if (!player) {
       if (isKept(row))
@@ -81,9 +77,9 @@ function checkIds(
         );
       continue;
     }
+    if (!name || name === player.name) continue;
     const words = namesOf(player).flatMap(foldedWords);
-    if (!name || foldedWords(name).some((word) => words.includes(word)))
-      continue;
+    if (foldedWords(name).some((word) => words.includes(word))) continue;
     problems.warn(
       row,
       `"${name}" has the id "${editorId}", so counts as ${player.name}. Correct the id if that is someone else.`,
@@ -137,16 +133,24 @@ function identifyName(
   );
 }
 
+const hasId = ({ editorId }: Mention) => Boolean(editorId);
+
+function firstOfEachSpelling(mentions: Mention[]): Mention[] {
+  return [...groupBy(mentions, ({ editorId }) => editorId).values()]
+    .flatMap((own) => [...groupBy(own, ({ name }) => name).values()])
+    .map(([first]) => first);
+}
+
 /** Settles who each mention is, and adds the players that are new. */
 export async function identifyMentions(
   context: Context,
   players: Players,
   mentions: Mention[],
 ): Promise<FindPlayer> {
-  await players.load(mentions);
-  const withIds = mentions.filter(({ editorId }) => editorId);
-  addUnknownIds(players, withIds);
-  checkIds(context, players, withIds);
+  const spellings = firstOfEachSpelling(mentions);
+  await players.load(spellings);
+  addUnknownIds(players, mentions.filter(hasId));
+  checkIds(context, players, spellings.filter(hasId));
 
   const nameOf = ({ name = "" }: Mention) => players.fold(name);
   const withoutIds = groupBy(

@@ -5,7 +5,11 @@ import type { Context } from "../context";
 import { distinctRows } from "../distinctRows";
 import { namesAfter } from "../names";
 import { conflict, overlay } from "../overlay";
-import type { Description, Players } from "./players";
+import {
+  TELL_NAMESAKES_APART,
+  type Description,
+  type Players,
+} from "./players";
 import { recognize } from "./recognize";
 
 // A removal that is imported twice must not go on to take a namesake.
@@ -49,7 +53,7 @@ export async function applyPlayerRows(
           ? [row.editorId]
           : [players.fold(row.name), row.birthDate ?? row.teamId],
       problems,
-      "Keep one of them or, for namesakes, give each a player_id.",
+      TELL_NAMESAKES_APART,
     );
     for (const { row, item: known, unclear } of recognize(players, rows)) {
       if (unclear && !row.editorId) {

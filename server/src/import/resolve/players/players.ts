@@ -17,6 +17,9 @@ export interface Description {
   teamId?: string | null;
 }
 
+export const TELL_NAMESAKES_APART =
+  "Keep one of them or, for namesakes, give each a player_id.";
+
 // The export writes a player's own id where no editor gave one.
 const OWN_ID = new RegExp(`^p_[0-9a-f]{${ID_DIGITS}}$`);
 
