@@ -47,7 +47,7 @@ export async function loadPerformances(
   seasons: readonly LoadedSeason[],
 ): Promise<SeasonWithPlayers[]> {
   const matchIds = seasons.flatMap(({ matches }) =>
-    matches.map(({ id }) => id),
+    matches.filter(hasResult).map(({ id }) => id),
   );
   const lineupsOf = await loadLineups(tx, matchIds);
   const eventsOf = await loadEvents(tx, matchIds);
