@@ -1,7 +1,7 @@
 import { Message } from "components/Message";
 import { DetailScreen } from "components/Screen/DetailScreen";
 import { APP_NAME } from "constants/brand";
-import { goBack } from "utils/links";
+import { useGoBack } from "hooks/useGoBack";
 
 export default function NotFoundRoute() {
   return (
@@ -10,7 +10,7 @@ export default function NotFoundRoute() {
         icon="help-circle-outline"
         title="No longer available"
         hint="This link doesn't lead to a page."
-        action={{ title: "Go back", onPress: goBack }}
+        action={{ title: "Go back", onPress: useGoBack() }}
       />
     </DetailScreen>
   );

@@ -16,7 +16,7 @@ export default function PolicyRoute() {
   return (
     <DetailScreen title="Policy">
       <Loaded
-        remote={service}
+        remote={service.problem ? { ...service, data: undefined } : service}
         skeleton={
           <Page>
             <BlocksSkeleton height={96} count={4} />

@@ -5,6 +5,7 @@ import type { ReactNode, Ref } from "react";
 import { TextInput, View, type TextInputProps } from "react-native";
 import { layout } from "styles/layout";
 import { themed } from "styles/themed";
+import { ErrorText } from "./ErrorText";
 import { IconButton } from "./IconButton";
 import { Text } from "./Text";
 
@@ -49,11 +50,7 @@ export function Field({ label, error, action, ...input }: FieldProps) {
         </View>
         {action}
       </View>
-      {!!error && (
-        <Text role="alert" size={14} tone="alert">
-          {error}
-        </Text>
-      )}
+      {!!error && <ErrorText>{error}</ErrorText>}
     </View>
   );
 }

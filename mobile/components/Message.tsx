@@ -17,7 +17,7 @@ export function Message({ icon, title, hint, action }: Props) {
   return (
     <View
       role="status"
-      aria-live="polite"
+
       style={[layout.centred, styles.message]}
     >
       <Icon name={icon} size={36} tone="outline" />

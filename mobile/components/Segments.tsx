@@ -1,12 +1,15 @@
 import { DURATION_MS, SPACE } from "constants/theme";
 import { useColumn } from "hooks/useColumn";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import Animated, { useReducedMotion } from "react-native-reanimated";
 import { layout } from "styles/layout";
 import { themed } from "styles/themed";
 import type { Choice } from "types/Choice";
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
+
+// iOS has no trait for a tab, and would read it as plain text.
+const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
 
 /** Tabs between the pages of a screen or a panel. */
 export function Segments<Value extends string>({
@@ -27,7 +30,7 @@ export function Segments<Value extends string>({
         {options.map((option) => (
           <Touchable
             key={option.value}
-            role="tab"
+            role={TAB_ROLE}
             label={option.label}
             aria-selected={option.value === value}
             onPress={() => onChange(option.value)}

@@ -1,5 +1,6 @@
 import { TOAST_MS } from "constants/limits";
 import { RADIUS, SPACE, TOUCH_TARGET } from "constants/theme";
+import { useAnnouncement } from "hooks/useAnnouncement";
 import { useColumn } from "hooks/useColumn";
 import { useEffect } from "react";
 import { View } from "react-native";
@@ -19,6 +20,7 @@ export function ToastHost() {
   const toast = useStore(currentToast);
   const { gutter } = useColumn();
   const bottom = useSafeAreaInsets().bottom + RAISED_BY;
+  useAnnouncement(toast && toast.message);
 
   useEffect(() => {
     if (!toast) return;

@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from "react-native";
 import { createStore } from "zustand";
 
 export interface Toast {
@@ -10,7 +9,6 @@ export const currentToast = createStore<Toast | null>(() => null);
 
 export function showToast(message: string, action?: Toast["action"]): void {
   currentToast.setState({ message, action }, true);
-  AccessibilityInfo.announceForAccessibility(message);
 }
 
 export function dismissToast(): void {

@@ -33,11 +33,6 @@ export function open(link: string): void {
   router.navigate(link);
 }
 
-export function goBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace(links.versus);
-}
-
 /** A name in a match that is tied to no player opens nothing. */
 export function openerOfPlayer(id: string | null): (() => void) | undefined {
   return id === null ? undefined : () => open(links.player(id));

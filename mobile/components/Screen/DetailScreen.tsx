@@ -1,7 +1,7 @@
 import { IconButton } from "components/IconButton";
+import { useGoBack } from "hooks/useGoBack";
 import type { ReactNode } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { goBack } from "utils/links";
 import { Screen, type ScreenProps } from "./Screen";
 
 interface Props extends ScreenProps {
@@ -13,7 +13,7 @@ export function DetailScreen(screen: Props) {
   return (
     <Screen
       {...screen}
-      left={<IconButton icon="arrow-back" label="Back" onPress={goBack} />}
+      left={<IconButton icon="arrow-back" label="Back" onPress={useGoBack()} />}
       bottomBar={useSafeAreaInsets().bottom}
     />
   );

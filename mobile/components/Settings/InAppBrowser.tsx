@@ -1,3 +1,5 @@
+import { ProblemMessage } from "components/ProblemMessage";
+import { useState } from "react";
 import { WebView } from "react-native-webview";
 import { useSurfaces } from "styles/surfaces";
 
@@ -7,12 +9,20 @@ export interface InAppBrowserProps {
 }
 
 export function InAppBrowser({ title, url }: InAppBrowserProps) {
+  const surfaces = useSurfaces();
+  const [failed, setFailed] = useState(false);
+  if (failed)
+    return (
+      <ProblemMessage problem="unreachable" onRetry={() => setFailed(false)} />
+    );
   return (
     <WebView
       aria-label={title}
       source={{ uri: url }}
       javaScriptEnabled={false}
-      style={useSurfaces().page}
+      onError={() => setFailed(true)}
+      onHttpError={() => setFailed(true)}
+      style={surfaces.page}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { Button } from "components/Button";
+import { ErrorText } from "components/ErrorText";
 import { Panel } from "components/Panel";
-import { Text } from "components/Text";
 import { RADIUS, SPACE } from "constants/theme";
 import { StyleSheet, View } from "react-native";
 import type { PickedTeam } from "services/slots";
@@ -33,9 +33,7 @@ export function FaceOff({ teams: { left, right }, ...actions }: Props) {
         <Slot side="right" team={right} {...actions} />
       </View>
       {sameTeam && (
-        <Text role="alert" size={14} tone="alert" align="center">
-          Pick two different teams
-        </Text>
+        <ErrorText align="center">Pick two different teams</ErrorText>
       )}
     </Panel>
   );

@@ -29,8 +29,11 @@ function useResults<Found>(options: UseQueryOptions<Found[]>): Remote<Found[]> {
   // A refusal reads as nothing found, but stays an error in the cache, so it is asked again.
   if (status >= 400 && status < 500)
     return { ...remote, data: [], problem: null };
-  // An earlier "No Data" must not stand in for a failure.
-  if (remote.problem && remote.data?.length === 0)
+  // Earlier results stay readable offline, but never stand in for a failure.
+  if (
+    remote.problem === "unreachable" ||
+    (remote.problem && remote.data?.length === 0)
+  )
     return { ...remote, data: undefined };
   return { ...remote, data: remote.data?.slice(0, SEARCH_RESULT_LIMIT) };
 }

@@ -1,4 +1,8 @@
-import { addEventListener, configure } from "@react-native-community/netinfo";
+import {
+  addEventListener,
+  configure,
+  refresh,
+} from "@react-native-community/netinfo";
 import { focusManager, onlineManager } from "@tanstack/react-query";
 import { AppState } from "react-native";
 
@@ -11,9 +15,11 @@ export function watchConnection(): void {
     addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
   );
   focusManager.setEventListener((setFocused) => {
-    const watch = AppState.addEventListener("change", (state) =>
-      setFocused(state === "active"),
-    );
+    const watch = AppState.addEventListener("change", (state) => {
+      setFocused(state === "active");
+      // iOS reports no change of network that happened in the background.
+      if (state === "active") void refresh();
+    });
     return () => watch.remove();
   });
 }

@@ -88,8 +88,7 @@ export function createQueries(api: ApiClient) {
         teams: teamIds.join(),
       }),
 
-    // Never kept: only an answer from just now shows that a page will load.
-    health: () => ({ ...get<object>(PROBES, "/health"), gcTime: 0 }),
+    health: () => get<object>(PROBES, "/health"),
 
     highlight: (id: string) => get<Highlight>(PAGES, path`/highlights/${id}`),
     // Pages follow the last highlight held, so one published meanwhile causes no repeat or gap.

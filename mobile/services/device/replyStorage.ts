@@ -4,19 +4,20 @@ import type { DeviceDatabase } from "./DeviceDatabase";
 
 type Reply = { key: string; value: string };
 
+// A reply that is no longer the size it was written at has been damaged.
+const INTACT_REPLIES =
+  "select key, value from replies where bytes = length(cast(value as blob))";
+
 /** The service's replies, one to a row. Past the size limit, the oldest go. */
 export function replyStorage(db: DeviceDatabase): AsyncStorage {
   return {
     async entries() {
-      const replies = await db.getAllAsync<Reply>(
-        "select key, value from replies",
-        [],
-      );
+      const replies = await db.getAllAsync<Reply>(INTACT_REPLIES, []);
       return replies.map(({ key, value }) => [key, value]);
     },
     async getItem(key) {
       const [reply] = await db.getAllAsync<Reply>(
-        "select key, value from replies where key = ?",
+        `${INTACT_REPLIES} and key = ?`,
         [key],
       );
       return reply?.value;

@@ -30,6 +30,13 @@ type Teams = Pair<{ id: string; name: string }>;
 
 const NEWEST = `from savedComparisons order by createdAt desc, rowid desc limit ${SAVED_COMPARISON_LIMIT}`;
 
+// Unreadable figures cost only the offline copy, never the comparison.
+const READABLE_FIGURES = `case
+  when not json_valid(figures) then 'null'
+  when json_type(figures, '$.stats.left.team') = 'object'
+   and json_type(figures, '$.stats.right.team') = 'object' then figures
+  else 'null' end`;
+
 export function comparisonTitle(saved: SavedComparison): string {
   return saved.name ?? `${saved.leftName} vs ${saved.rightName}`;
 }
@@ -38,10 +45,9 @@ const storedName = (typed: string) => typed.trim() || null;
 
 export async function openSavedComparisons(db: DeviceDatabase) {
   const { rows, write } = await openListStore<SavedComparison>(db, async () => {
-    // Unreadable figures cost only the offline copy, never the comparison.
     const stored = await db.getAllAsync<Row>(
       `select id, name, leftTeamId, rightTeamId, leftName, rightName, createdAt, updatedAt,
-         iif(json_valid(figures), figures, 'null') as figures ${NEWEST}`,
+         ${READABLE_FIGURES} as figures ${NEWEST}`,
       [],
     );
     return stored.map((row) => ({
