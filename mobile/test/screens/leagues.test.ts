@@ -1,0 +1,252 @@
+import { launch, service } from "../support/app";
+import { MINUTE, SECOND } from "../support/clock";
+import { leaveApp, returnToApp, tap, wait } from "../support/gestures";
+import {
+  button,
+  heading,
+  headings,
+  labels,
+  pairedBars,
+  text,
+  texts,
+} from "../support/queries";
+import { MATCH, SEASON } from "../support/steps";
+
+const NOT_AVAILABLE = "Not available for this match";
+
+const rankedRows = () => labels("button", /^\d+(st|nd|rd|th), /);
+const matchCards = () => labels("button", / (\d-\d|vs) /);
+const sections = () => headings().slice(1);
+
+const editSeason = (changes) =>
+  service.edit("/seasons/s_current", (season) => ({ ...season, ...changes }));
+
+test("Leagues lists each season with its league, the current ones first", async () => {
+  await launch("/leagues");
+  expect(labels("button", /\d{4}/)).toEqual([
+    "La Liga 2026/27, Spain",
+    "Bundesliga 2026/27, Germany",
+    "La Liga 2025/26, Spain",
+  ]);
+});
+
+describe("Standings", () => {
+  test("give each team's record, goal difference, points and zone, in order", async () => {
+    await launch(SEASON);
+    expect(rankedRows()).toEqual([
+      "1st, Real Madrid, played 6, won 4, drawn 1, lost 1, goal difference +6, 13 points, Champions League",
+      "2nd, Barcelona, played 6, won 3, drawn 2, lost 1, goal difference +6, 11 points, Champions League",
+      "3rd, Atlético Madrid, played 5, won 2, drawn 2, lost 1, goal difference +2, 8 points",
+      "4th, Real Betis, played 6, won 1, drawn 3, lost 2, goal difference -1, 6 points",
+      "5th, Real Sociedad, played 5, won 1, drawn 0, lost 4, goal difference -8, 3 points",
+      "6th, Getafe, played 6, won 1, drawn 2, lost 3, goal difference -5, 2 points, Relegation",
+    ]);
+  });
+
+  test("have a legend of zones, a footnote for a deduction, and a credit", async () => {
+    await launch(SEASON);
+    expect(text("Champions League")).toBeVisible();
+    expect(text("1–2")).toBeVisible();
+    expect(text(/^\* Getafe: 3 points deducted \(Fielded/)).toBeVisible();
+    expect(text("Source: Simulated sample data")).toBeVisible();
+  });
+
+  test.each([
+    ["Home", /^1st, Real Madrid, played 4, .* 10 points$/],
+    ["Away", /^1st, Barcelona, played 4, .* 5 points$/],
+    ["Form", /^1st, Real Madrid, played 5, .* 10 points$/],
+  ])("offer a %s table, which has no zones", async (view, leader) => {
+    await launch(SEASON);
+    await tap(view);
+    expect(rankedRows()[0]).toMatch(leader);
+    expect(text("Champions League")).toBeNull();
+  });
+
+  test("go back to any matchday, and step on from there", async () => {
+    await launch(SEASON);
+    expect(button("Later matchday")).toBeDisabled();
+
+    await tap(/^Matchday, /);
+    await tap("After matchday 1");
+    expect(rankedRows()[0]).toMatch(/^1st, Barcelona, played 1,/);
+    expect(button("Earlier matchday")).toBeDisabled();
+
+    await tap("Later matchday");
+    expect(rankedRows()[0]).toMatch(/^1st, Real Madrid, played 2,/);
+  });
+
+  test("say when the league breaks ties head-to-head", async () => {
+    editSeason({ tieBreak: "head_to_head" });
+    await launch(SEASON);
+    expect(text(/ranked head-to-head/)).toBeVisible();
+  });
+
+  test("are labelled Regular season when later stages follow", async () => {
+    editSeason({ hasLaterStages: true });
+    await launch(SEASON);
+    expect(heading("Regular season")).toBeVisible();
+  });
+});
+
+describe("a season's other pages", () => {
+  beforeEach(() => launch(SEASON));
+
+  test("Results are grouped by matchday, latest first, with score and date", async () => {
+    await tap("Results");
+    expect(sections().slice(0, 2)).toEqual(["Matchday 6", "Matchday 5"]);
+    expect(matchCards().slice(0, 2)).toEqual([
+      "Real Betis 2-2 Barcelona, Sat 10 Oct · 20:00",
+      "Real Madrid 3-0 Getafe, Sat 10 Oct · 20:00",
+    ]);
+  });
+
+  test("Fixtures run from live, through local times and Time TBC, to postponed", async () => {
+    await tap("Fixtures");
+    expect(matchCards()).toEqual([
+      "Atlético Madrid 1-0 Real Betis, Live, Matchday 7",
+      "Barcelona vs Real Madrid, Sat 24 Oct · 20:00, Matchday 8",
+      "Atlético Madrid vs Getafe, Sat 24 Oct · 20:00, Matchday 8",
+      "Real Betis vs Real Sociedad, Sat 24 Oct · 20:00, Matchday 8",
+      "Real Sociedad vs Barcelona, Sat 31 Oct · 20:00, Matchday 9",
+      "Real Madrid vs Atlético Madrid, Sat 31 Oct · Time TBC, Matchday 9",
+      "Real Sociedad vs Atlético Madrid, Postponed, Matchday 6 · Waterlogged pitch",
+    ]);
+    expect(text("Live")).toBeVisible();
+    expect(text("Postponed")).toBeVisible();
+  });
+
+  test("Leaders rank the scorers and the assists", async () => {
+    await tap("Leaders");
+    expect(sections()).toEqual(["Top scorers", "Top assists"]);
+    expect(labels("button", /^1st/)).toEqual([
+      "1st, Álvaro Montalbán, Real Madrid, 7 goals",
+      "1st, Hugo Quesada, Real Madrid, 4 assists",
+    ]);
+  });
+});
+
+describe("a past match", () => {
+  const editMatch = (changesTo) =>
+    service.edit(/^\/matches\/m_/, (match) => ({
+      ...match,
+      ...changesTo(match),
+    }));
+  const lineup = () => labels("button", /, number \d+, /);
+
+  test("shows its final and half-time scores", async () => {
+    await launch(MATCH);
+    expect(text("2 – 1")).toBeVisible();
+    expect(text("Full time · Half-time 1 – 1")).toBeVisible();
+  });
+
+  test("has a timeline of goals, cards and substitutions, with the running score", async () => {
+    await launch(MATCH);
+    expect(labels("button", /^Minute /)).toEqual([
+      "Minute 12, Real Madrid, Álvaro Montalbán, Goal · Assist: Hugo Quesada, 1-0",
+      "Minute 45+2, Barcelona, Guillem Ferrándiz, Penalty, 1-1",
+      "Minute 58, Real Madrid, Hugo Quesada, Yellow card",
+      "Minute 64, Real Madrid, Unai Robledo, Substitution · On for Hugo Quesada",
+      "Minute 81, Barcelona, Bruno Olmedo, Own goal, 2-1",
+      "Minute 88, Barcelona, Bruno Olmedo, Red card",
+    ]);
+  });
+
+  test("lists each side's starters and then its substitutes, with number and position", async () => {
+    await launch(MATCH);
+    expect(lineup()).toHaveLength(12);
+    expect(lineup()[0]).toBe("Asier Urrutia, number 1, Goalkeeper");
+
+    await tap("Barcelona");
+    expect(text("Substitutes")).toBeVisible();
+    expect(lineup()[11]).toBe("Jaime Escribano, number 14, Midfielder");
+  });
+
+  test("has its statistics as paired bars", async () => {
+    await launch(MATCH);
+    expect(pairedBars()).toEqual([
+      "Possession: Real Madrid 46%, Barcelona 54%, Barcelona better",
+      "Shots: Real Madrid 15, Barcelona 11, Real Madrid better",
+      "Shots on target: Real Madrid 6, Barcelona 4, Real Madrid better",
+      "Corners: Real Madrid 7, Barcelona 5, Real Madrid better",
+      "Fouls: Real Madrid 12, Barcelona 14, Real Madrid better",
+    ]);
+  });
+
+  test("with only its score says so in each of the three sections", async () => {
+    await launch("/match/m_current_rma_get");
+    expect(text("3 – 0")).toBeVisible();
+    expect(texts(NOT_AVAILABLE)).toHaveLength(3);
+    expect(text(/Half-time/)).toBeNull();
+  });
+
+  test("leaves out a statistic that is not known", async () => {
+    editMatch(({ stats }) => ({ stats: stats.slice(0, 1) }));
+    await launch(MATCH);
+    expect(pairedBars()).toEqual([expect.stringMatching(/^Possession/)]);
+  });
+
+  test("shows one side's lineup without the other's", async () => {
+    editMatch(({ lineups }) => ({
+      lineups: lineups.filter(({ teamId }) => teamId === "t_bar"),
+    }));
+    await launch(MATCH);
+    expect(lineup()[0]).toBe("Óscar Ballester, number 1, Goalkeeper");
+
+    await tap("Real Madrid");
+    expect(texts(NOT_AVAILABLE)).toHaveLength(1);
+  });
+
+  test("that was awarded is marked as such", async () => {
+    editMatch(() => ({ awarded: true, htHome: null, htAway: null }));
+    await launch(MATCH);
+    expect(text("Awarded")).toBeVisible();
+  });
+});
+
+describe("a live score", () => {
+  const changeLiveMatch = (changes) =>
+    service.edit(/status=live/, (fixtures) =>
+      fixtures.map((match) =>
+        match.status === "live" ? { ...match, ...changes } : match,
+      ),
+    );
+  const fixtureRequests = () =>
+    service.takeRequests().filter((request) => request.includes("status=live"));
+
+  beforeEach(async () => {
+    await launch(SEASON);
+    await tap("Fixtures");
+    service.takeRequests();
+  });
+
+  test("refreshes every 15 seconds while it is on screen", async () => {
+    changeLiveMatch({ awayScore: 1 });
+    await wait(15 * SECOND);
+    expect(button(/^Atlético Madrid 1-1 Real Betis, Live/)).toBeVisible();
+    expect(fixtureRequests()).toHaveLength(1);
+  });
+
+  test.each([
+    ["on another page", () => tap("Results")],
+    ["under another screen", () => tap(/^Barcelona vs Real Madrid/)],
+    ["in the background", leaveApp],
+  ])("does not refresh %s", async (_, leave) => {
+    await leave();
+    await wait(MINUTE);
+    expect(fixtureRequests()).toEqual([]);
+  });
+
+  test("catches up as the app returns", async () => {
+    await leaveApp();
+    await wait(MINUTE);
+    changeLiveMatch({ awayScore: 2 });
+    await returnToApp();
+    expect(button(/^Atlético Madrid 1-2 Real Betis/)).toBeVisible();
+  });
+
+  test("stops refreshing once the match is over", async () => {
+    changeLiveMatch({ status: "finished" });
+    await wait(MINUTE);
+    expect(fixtureRequests()).toHaveLength(1);
+  });
+});

@@ -1,0 +1,5 @@
+import "../support/phone/nativeModules";
+// It restarts the clock as it loads, so it comes before the clock is stopped.
+import "expo-router/testing-library";
+import "../units/setUp";
+import "../support/console";
