@@ -38,7 +38,7 @@ export function drawPortrait(looks: Looks, { color, trim }: Colors): string {
   return picture(
     SIZE,
     SIZE,
-    shape("M0 0h100v100H0z", "#dde1e6"),
+    shape("M0 0h100v100H0z", "#c8d0da"),
     shape("M10 100q1-21 29-26h22q28 5 29 26z", color),
     shape("M35 75l7-4h16l7 4-15 16z", trim),
     shape(
