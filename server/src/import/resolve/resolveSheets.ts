@@ -1,9 +1,6 @@
-import { Clubs } from "./clubs/clubs";
-import { loadEntrants } from "./clubs/entrants";
-import { mergeClubs } from "./clubs/merge";
-import { NewClubs } from "./clubs/newClubs";
-import { fillShortNames } from "./clubs/shortNames";
-import { applyTeamRows, type Successors } from "./clubs/teamRows";
+import type { Clubs } from "./clubs/clubs";
+import { resolveClubs } from "./clubs/resolveClubs";
+import type { Successors } from "./clubs/teamRows";
 import { applyAdjustments } from "./competitions/adjustments";
 import { Leagues } from "./competitions/leagues";
 import { Seasons } from "./competitions/seasons";
@@ -23,21 +20,6 @@ import {
   removeOrphanedDetails,
   removePlayers,
 } from "./removals";
-
-async function resolveClubs(context: Context, seasons: Seasons) {
-  await context.drafts.teams.load();
-  const clubs = new Clubs(context);
-  const successors = applyTeamRows(context, clubs);
-  const newClubs = new NewClubs(context, clubs);
-  newClubs.addFromSeasons(
-    seasons,
-    await loadEntrants(context, clubs, successors),
-  );
-  newClubs.addFromPlayers();
-  fillShortNames(context.drafts);
-  await mergeClubs(context, clubs, successors);
-  return { clubs, successors };
-}
 
 async function resolveMatches(
   context: Context,

@@ -17,8 +17,8 @@ const STANDS_FOR_EMPTY = /^([-–—?]*|n\/a|tb[acd])$/i;
 export function tidy(raw: string): string {
   return raw
     .normalize("NFC")
-    .replace(/[\u00ad\u200b\u200e\u200f]/g, "")
-    .replace(/[\s\0]+/g, " ")
+    .replace(/[\0\u00ad\u200b\u200e\u200f]/g, "")
+    .replace(/\s+/g, " ")
     .trim();
 }
 

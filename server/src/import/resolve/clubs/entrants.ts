@@ -10,12 +10,13 @@ import type { Successors } from "./teamRows";
 /** The ids of the clubs with stored matches in a season, by its id. */
 export type Entrants = (seasonId: string) => ReadonlySet<string>;
 
-/** Learns who has played in the leagues that the import names. */
-export async function loadEntrants(
-  { tx, drafts }: Context,
-  clubs: Clubs,
-  successors: Successors,
-): Promise<Entrants> {
+export interface Entry {
+  seasonId: string;
+  teamId: string;
+}
+
+/** Who has played in each season of the leagues that the import names. */
+export function loadEntries({ tx, drafts }: Context): Promise<Entry[]> {
   const side = (
     teamId: typeof matches.homeTeamId | typeof matches.awayTeamId,
   ) =>
@@ -23,10 +24,16 @@ export async function loadEntrants(
       .select({ seasonId: matches.seasonId, teamId })
       .from(matches)
       .where(isAnyOf(matches.seasonId, idsOf(drafts.seasons.all())));
-  const entries = await side(matches.homeTeamId).union(
-    side(matches.awayTeamId),
-  );
+  return side(matches.homeTeamId).union(side(matches.awayTeamId));
+}
 
+/** Makes each club a member of its leagues. One whose country was unknown takes its league's. */
+export function enrol(
+  { drafts }: Context,
+  clubs: Clubs,
+  entries: Entry[],
+  successors: Successors,
+): Entrants {
   const entrants = memoize<string, Set<string>>(() => new Set());
   for (const { seasonId, teamId } of entries) {
     const club = drafts.teams.get(successors.get(teamId) ?? teamId);

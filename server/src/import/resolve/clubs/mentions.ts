@@ -1,7 +1,9 @@
 import { groupBy } from "@centrespot/core/rules/collections";
-import type { RowPlace } from "../../check/sheet";
+import { isKept, rowsOf, type RowPlace } from "../../check/sheet";
 import type { Team } from "../../compare/drafts";
 import { sortedBy } from "../choose";
+import type { Competition, Seasons } from "../competitions/seasons";
+import type { Context } from "../context";
 
 const CLUB_COLUMNS = ["home", "away", "team"] as const;
 type ClubColumn = (typeof CLUB_COLUMNS)[number];
@@ -18,6 +20,11 @@ export interface Newcomer extends Mention {
   club: Team;
 }
 
+export interface SeasonMentions extends Competition {
+  rows: ClubRow[];
+  mentions: Mention[];
+}
+
 /** The first use of each spelling. The commonest comes first, so that it names a new club. */
 export function mentionsIn(rows: readonly ClubRow[]): Mention[] {
   const all = rows.flatMap((row) =>
@@ -32,4 +39,19 @@ export function mentionsIn(rows: readonly ClubRow[]): Mention[] {
   )
     .sort((a, b) => b.length - a.length)
     .map(([first]) => first);
+}
+
+/** From the sheets that may bring new clubs, oldest season first. */
+export function mentionsBySeason(
+  { sheets }: Context,
+  seasons: Seasons,
+): SeasonMentions[] {
+  const rows = rowsOf(sheets, "matches", "adjustments", "player_stats");
+  return sortedBy(
+    seasons.group(rows.filter(isKept)),
+    ({ league, season }) => season.label + league.id,
+  ).map((group) => ({
+    ...group,
+    mentions: mentionsIn(group.rows),
+  }));
 }

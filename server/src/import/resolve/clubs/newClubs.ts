@@ -4,20 +4,16 @@ import { isKept, rowsOf } from "../../check/sheet";
 import type { League, Team } from "../../compare/drafts";
 import { UNKNOWN_COUNTRY } from "../../countries";
 import { sortedBy } from "../choose";
-import {
-  describeCompetition,
-  type Competition,
-  type Seasons,
-} from "../competitions/seasons";
+import { describeCompetition } from "../competitions/seasons";
 import type { Context } from "../context";
 import { namesOf } from "../names";
 import { playingIn, type Clubs } from "./clubs";
-import type { Entrants } from "./entrants";
 import {
   mentionsIn,
   type ClubRow,
   type Mention,
   type Newcomer,
+  type SeasonMentions,
 } from "./mentions";
 import { joinSplitClubs } from "./splitClubs";
 
@@ -39,22 +35,6 @@ export class NewClubs {
     private readonly clubs: Clubs,
   ) {}
 
-  addFromSeasons(seasons: Seasons, entrants: Entrants): void {
-    const rows = rowsOf(
-      this.context.sheets,
-      "matches",
-      "adjustments",
-      "player_stats",
-    );
-    const groups = seasons.group(rows.filter(isKept));
-    for (const group of sortedBy(
-      groups,
-      ({ league, season }) => season.label + league.id,
-    )) {
-      this.addFromSeason(group, group.rows, entrants(group.season.id));
-    }
-  }
-
   addFromPlayers(): void {
     const { drafts, sheets } = this.context;
     const known = drafts.teams.all();
@@ -66,14 +46,12 @@ export class NewClubs {
     }
   }
 
-  private addFromSeason(
-    competition: Competition,
-    rows: readonly ClubRow[],
+  addFromSeason(
+    competition: SeasonMentions,
     stored: ReadonlySet<string>,
   ): void {
     const { teams } = this.context.drafts;
-    const { league } = competition;
-    const mentions = mentionsIn(rows);
+    const { league, rows, mentions } = competition;
     const created = this.createUnknown(mentions, league);
     if (stored.size === 0) {
       joinSplitClubs(this.context, this.clubs, league, rows, created);

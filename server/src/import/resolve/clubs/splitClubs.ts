@@ -12,7 +12,7 @@ const TELLING_NUMBER_OF_MATCHES = 6;
 
 /**
  * Sources respell a club in mid-season. Two like names that never meet, and
- * between them play no more matches than other clubs do, are one club.
+ * between them play about one club's share of matches, are one club.
  */
 export function joinSplitClubs(
   { drafts: { teams }, problems }: Context,
@@ -30,13 +30,16 @@ export function joinSplitClubs(
   const byClub = groupBy(entries, (id) => id);
   const played = (id: string) => byClub.get(id)?.length ?? 0;
   const counts = [...byClub.keys()].map(played).sort((a, b) => a - b);
-  const usual = counts[Math.floor(counts.length / 2)] ?? 0;
+  // The upper quartile, because stray spellings may be half of all the names.
+  const usual = counts[Math.floor(counts.length * 0.75)] ?? 0;
   if (usual < TELLING_NUMBER_OF_MATCHES) return;
 
   const rarestFirst = newcomers.toReversed();
   for (const { row, column, club } of rarestFirst) {
     const [whole, another] = [...byClub.keys()]
-      .filter((id) => id !== club.id && played(id) + played(club.id) <= usual)
+      .filter(
+        (id) => id !== club.id && played(id) + played(club.id) < usual * 1.5,
+      )
       .flatMap((id) => teams.find(id) ?? [])
       .filter(
         (other) =>

@@ -49,7 +49,7 @@ function matchAfter(
   league: League,
   problems: Problems,
 ): Match {
-  const keepsDate = predatesResult(row, match);
+  const keepsDate = row.date && predatesResult(row, match);
   return overlay(match, {
     stage: row.stage,
     matchday: row.matchday,

@@ -97,7 +97,9 @@ function checkOutcome(
     );
   }
   if (homeScore === null || awayScore === null) {
-    if (status === "finished" && !row.flawed) {
+    const isReported =
+      row.flawed || (row.home_score ?? row.away_score) !== undefined;
+    if (status === "finished" && !isReported) {
       problems.error(
         row,
         `The match is ${row.status ?? status}, yet has no score. Give the score, or change the status.`,

@@ -29,7 +29,7 @@ function withoutWrongDates(
     if (!row?.date || stored?.date === match.date) return match;
     problems.warn(
       row,
-      `A late matchday is dated ${row.date.day.slice(0, 7)}, before the matchdays that precede it, so the date was left out. Check the year.`,
+      `A late matchday is dated in ${row.date.day.slice(0, 4)}, before the matchdays that precede it, so the date was left out. Check the year.`,
       "date",
     );
     return {
