@@ -9,6 +9,7 @@ import {
   createContentStandIn,
   type ContentMode,
 } from "./standIns/content/contentStandIn";
+import { standInPolicyPage } from "./standIns/content/policyPage";
 import { createPushStandIn } from "./standIns/pushStandIn";
 
 const contentMode = process.env.EXPO_PUBLIC_CONTENT_STAND_IN as
@@ -26,7 +27,11 @@ function localServiceUrl(): string {
 }
 
 const content = contentMode
-  ? { apiUrl: "", adapter: createContentStandIn(contentMode).adapter }
+  ? {
+      apiUrl: "",
+      adapter: createContentStandIn(contentMode).adapter,
+      policyPage: standInPolicyPage,
+    }
   : { apiUrl: process.env.EXPO_PUBLIC_API_URL || localServiceUrl() };
 const ads = adMode === "none" ? undefined : createAdStandIn(adMode);
 

@@ -6,11 +6,10 @@ import { BlocksSkeleton } from "components/Skeletons/shapes";
 import { useRuntime } from "contexts/RuntimeContext";
 import { useScheme } from "contexts/SchemeContext";
 import { useRemote } from "hooks/useRemote";
-import { resolveAddress } from "utils/addresses";
 
 export default function PolicyRoute() {
-  const { apiUrl, queries } = useRuntime();
-  const url = resolveAddress(apiUrl, `/policy?theme=${useScheme()}`);
+  const { policyPage, queries } = useRuntime();
+  const url = policyPage(useScheme());
   // Asked first, so that a failure gets the app's own message and not a browser's.
   const service = useRemote(queries.health());
   return (

@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from "axios";
-import { assertSecureAddress } from "utils/addresses";
+import type { Scheme } from "constants/theme";
+import { assertSecureAddress, resolveAddress } from "utils/addresses";
 import { createApiClient } from "utils/http";
 import { createAdRules } from "./ads/adRules";
 import type { AdService } from "./ads/AdService";
@@ -22,13 +23,19 @@ export interface Services {
   allowPlainHttp?: boolean;
   /** Carries requests in place of the network. */
   adapter?: AxiosAdapter;
+  /** The address of the policy, when it is not the content service's page. */
+  policyPage?: (scheme: Scheme) => string;
   openDatabase: OpenDatabase;
   ads?: AdService;
   push?: PushService;
 }
 
 export async function startRuntime(services: Services, onWait: () => void) {
-  const { apiUrl } = services;
+  const {
+    apiUrl,
+    policyPage = (scheme: Scheme) =>
+      resolveAddress(apiUrl, `/policy?theme=${scheme}`),
+  } = services;
   if (!services.allowPlainHttp) assertSecureAddress(apiUrl);
   watchConnection();
 
@@ -45,6 +52,7 @@ export async function startRuntime(services: Services, onWait: () => void) {
 
   return {
     apiUrl,
+    policyPage,
     prefs,
     comparisons,
     searches,

@@ -13,7 +13,7 @@ export interface Remote<Data> {
   refresh: () => Promise<unknown>;
 }
 
-type QueryState<Data> = Pick<
+export type QueryState<Data> = Pick<
   UseQueryResult<Data>,
   "data" | "error" | "dataUpdatedAt" | "refetch"
 >;

@@ -29,6 +29,7 @@ type Route = (query: Query, ...ids: string[]) => unknown;
 
 /** A star stands for an id. The first pattern that fits answers. */
 const ROUTES: Record<string, Route> = {
+  "/health": () => ({ status: "ok" }),
   "/teams": ({ q, limit }) => search(teams, q, limit),
   "/teams/*": (_, id) => byId(teams, id),
   "/teams/*/stats": ({ season }, id) => teamStats(id, season),

@@ -1,7 +1,7 @@
 import { HighlightPlayer } from "components/Highlights/HighlightPlayer";
+import { Spinner } from "components/Highlights/Spinner";
 import { Loaded } from "components/Loaded";
 import { DetailScreen } from "components/Screen/DetailScreen";
-import { WHITE } from "constants/theme";
 import { useRuntime } from "contexts/RuntimeContext";
 import { SchemeContext } from "contexts/SchemeContext";
 import { useLocalSearchParams } from "expo-router";
@@ -9,8 +9,6 @@ import { StatusBar } from "expo-status-bar";
 import { useSpoilerFree } from "hooks/Highlights/useSpoilerFree";
 import { useRemote } from "hooks/useRemote";
 import { useEffect } from "react";
-import { ActivityIndicator } from "react-native";
-import { layout } from "styles/layout";
 
 export default function HighlightRoute() {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -27,17 +25,7 @@ export default function HighlightRoute() {
           highlight.data ? spoilerFree(highlight.data).title : "Highlights"
         }
       >
-        <Loaded
-          remote={highlight}
-          skeleton={
-            <ActivityIndicator
-              aria-label="Loading"
-              size="large"
-              color={WHITE}
-              style={layout.fill}
-            />
-          }
-        >
+        <Loaded remote={highlight} skeleton={<Spinner label="Loading" />}>
           {({ videoUrl }) => (
             <HighlightPlayer key={videoUrl} videoUrl={videoUrl} />
           )}

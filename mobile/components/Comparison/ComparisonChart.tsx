@@ -35,7 +35,7 @@ export function ComparisonChart({
   const [venue, setVenue] = useState<Venue>("all");
   const { shown } = comparison;
   const teams = mapPair(current, ({ team }) => team);
-  if (teams.left.id === teams.right.id) {
+  if (comparison.sameTeam) {
     return (
       <Message
         icon="stats-chart-outline"

@@ -1,13 +1,14 @@
 import { Message } from "components/Message";
-import { BLACK, WHITE } from "constants/theme";
+import { BLACK } from "constants/theme";
 import { useRuntime } from "contexts/RuntimeContext";
 import { VideoView } from "expo-video";
 import { usePlayback } from "hooks/Highlights/usePlayback";
 import { useOnline } from "hooks/useOnline";
 import { useCallback, useState } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
+import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { resolveAddress } from "utils/addresses";
+import { Spinner } from "./Spinner";
 
 export function HighlightPlayer({ videoUrl }: { videoUrl: string }) {
   const { apiUrl } = useRuntime();
@@ -52,14 +53,7 @@ function Video({ url, onFailure }: { url: string; onFailure: () => void }) {
         fullscreenOptions={{ enable: true, orientation: "landscape" }}
         style={styles.video}
       />
-      {!started && (
-        <ActivityIndicator
-          aria-label="Loading video"
-          size="large"
-          color={WHITE}
-          style={styles.cover}
-        />
-      )}
+      {!started && <Spinner label="Loading video" />}
     </SafeAreaView>
   );
 }
@@ -67,5 +61,4 @@ function Video({ url, onFailure }: { url: string; onFailure: () => void }) {
 const styles = StyleSheet.create({
   stage: { flex: 1, backgroundColor: BLACK },
   video: { width: "100%", height: "100%" },
-  cover: { ...StyleSheet.absoluteFill, backgroundColor: BLACK },
 });

@@ -19,6 +19,7 @@ export function InAppBrowser({ title, url }: InAppBrowserProps) {
     <WebView
       aria-label={title}
       source={{ uri: url }}
+      originWhitelist={["*"]}
       javaScriptEnabled={false}
       onError={() => setFailed(true)}
       onHttpError={() => setFailed(true)}

@@ -53,6 +53,9 @@ export function useComparison(
   const current = orKept(latest, kept?.stats);
   return {
     saved,
+    /** A link can name one team twice, and two saved teams can be merged. */
+    sameTeam:
+      !!current.data && current.data.left.teamId === current.data.right.teamId,
     /** Each team in its current season. */
     current,
     /** Each team in the season chosen for it. */

@@ -6,9 +6,8 @@ import {
 } from "@tanstack/react-query";
 import { useRuntime } from "contexts/RuntimeContext";
 import { useIsFocused } from "expo-router";
-import { useOnline } from "hooks/useOnline";
+import { useAsRemote } from "hooks/useRemote";
 import { calendarDay } from "utils/dates";
-import { toRemote } from "utils/remote";
 import { groupBy } from "utils/sections";
 
 const byDay = ({ pages }: InfiniteData<Highlight[]>) =>
@@ -17,7 +16,6 @@ const byDay = ({ pages }: InfiniteData<Highlight[]>) =>
 export function useHighlightFeed() {
   const options = useRuntime().queries.highlights();
   const client = useQueryClient();
-  const online = useOnline();
   const subscribed = useIsFocused();
   const query = useInfiniteQuery({ ...options, subscribed, select: byDay });
 
@@ -27,12 +25,14 @@ export function useHighlightFeed() {
 
   return {
     days: {
-      ...toRemote(query, online),
+      ...useAsRemote(query),
       refresh: query.isFetchNextPageError ? query.fetchNextPage : startAgain,
     },
     loadingMore: query.isFetchingNextPage,
     async loadMore() {
-      if (!query.hasNextPage || query.isFetchingNextPage) return;
+      // The list reports its end again on every change, so a failed page waits for Retry.
+      if (!query.hasNextPage || query.isFetchingNextPage || query.isError)
+        return;
       // A refresh under way replaces the pages, so the next one must follow it.
       if (query.isFetching) await query.refetch({ cancelRefetch: false });
       await query.fetchNextPage({ cancelRefetch: false });

@@ -24,8 +24,8 @@ export function replyStorage(db: DeviceDatabase): AsyncStorage {
     },
     async setItem(key, value) {
       await db.runAsync(
-        "insert or replace into replies values (?1, length(cast(?2 as blob)), ?2)",
-        [key, value],
+        "insert or replace into replies select ?1, length(cast(?2 as blob)) as bytes, ?2 where bytes <= ?3",
+        [key, value, REPLY_CACHE_MAX_BYTES],
       );
       await db.runAsync(
         `delete from replies where key in (

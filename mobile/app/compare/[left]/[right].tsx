@@ -23,7 +23,7 @@ export default function ComparisonRoute() {
   const teamIds = { left, right };
   const seasonIds = { left: leftSeason, right: rightSeason };
   const comparison = useComparison(teamIds, seasonIds);
-  const { saved, current, shown, meetings, forecast } = comparison;
+  const { saved, sameTeam, current, shown, meetings, forecast } = comparison;
   useInterstitialOnLeaving();
 
   const teams =
@@ -37,6 +37,7 @@ export default function ComparisonRoute() {
       title={saved ? comparisonTitle(saved) : "Comparison"}
       remotes={[shown, meetings, forecast]}
       right={
+        !sameTeam &&
         shown.data && (
           <ShareButton
             stats={shown.data}
@@ -45,7 +46,7 @@ export default function ComparisonRoute() {
           />
         )
       }
-      footer={teams && <SaveBar teams={teams} saved={saved} />}
+      footer={!sameTeam && teams && <SaveBar teams={teams} saved={saved} />}
     >
       <Loaded remote={current} skeleton={<ComparisonSkeleton />}>
         {(stats) => (
