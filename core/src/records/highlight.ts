@@ -11,5 +11,6 @@ export const Highlight = z.object({
   videoUrl: z.string(),
   durationSec: z.int(),
   publishedAt: z.iso.datetime(),
+  credit: z.string().nullable().describe("The credit of its match's league"),
 });
 export type Highlight = z.infer<typeof Highlight>;

@@ -1,4 +1,5 @@
 import type { Highlight } from "@centrespot/core/records/highlight";
+import { Credit } from "components/Footnote";
 import { Frost } from "components/Frost";
 import { Icon } from "components/Icon";
 import { Picture } from "components/Picture";
@@ -70,6 +71,7 @@ export function HighlightCard({ highlight, onPlay }: Props) {
             {published}
           </Text>
         </View>
+        <Credit sources={[highlight]} />
       </View>
     </Touchable>
   );

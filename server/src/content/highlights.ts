@@ -1,7 +1,9 @@
 import type { Highlight } from "@centrespot/core/records/highlight";
 import { sql } from "drizzle-orm";
 import type { Database } from "../db/connection";
+import { seasonSummaries } from "../db/schema/derived";
 import { highlights } from "../db/schema/highlights";
+import { matches } from "../db/schema/matches";
 import type { HighlightPage } from "./content";
 import { isoInstant, jsonArray, jsonObject } from "./sql/json";
 import { prepare, prepareList, unseenByPlanner } from "./sql/prepare";
@@ -19,6 +21,11 @@ const highlight = jsonObject<Highlight>({
   videoUrl: highlights.videoUrl,
   durationSec: highlights.durationSec,
   publishedAt: isoInstant(publishedAt),
+  credit: sql`(
+    select ${seasonSummaries.ref} -> 'credit'
+    from ${matches} join ${seasonSummaries} on ${seasonSummaries.seasonId} = ${matches.seasonId}
+    where ${matches.id} = ${highlights.matchId}
+  )`,
 });
 
 export const readHighlight = prepare<{ id: string; now: Date }, Highlight>(

@@ -25,7 +25,7 @@ export async function loadResults(
       ${matches.homeScore} as "homeScore",
       ${matches.awayScore} as "awayScore"
     from ${matches} join ${seasons} on ${seasons.id} = ${matches.seasonId}
-    where ${isAnyOf(seasons.id, seasonIds)}
+    where ${isAnyOf(matches.seasonId, seasonIds)}
       and ${matches.status} = 'finished' and not ${matches.awarded}
       and (${matches.homeScore}, ${matches.awayScore}) is not null`);
   return rows;

@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from "vitest";
 import { idsOf, useCatalogue } from "./catalogue";
-import { highlight, match } from "./rows";
+import { highlight, league, match } from "./rows";
 
 const { content, store, setClock } = useCatalogue();
 const pageOf = (page, after?) =>
@@ -46,4 +46,15 @@ test("one is hidden everywhere until its publish time", async () => {
   expect(await sightings()).not.toContain("embargoed");
   setClock("2026-04-06T22:00Z");
   expect(await sightings()).toEqual(["embargoed", "embargoed", "embargoed"]);
+});
+
+test("one carries the credit of its match's league", async () => {
+  const matchId = "Alder 1-0 Birch";
+  await store({
+    leagues: [league("League", { credit: "The county archive" })],
+    matches: [match(matchId, "2026-04-05")],
+    highlights: [highlight("linked", "2026-04-05T22:00Z", { matchId })],
+  });
+  expect((await content.highlight("linked")).credit).toBe("The county archive");
+  expect((await content.highlight("newest")).credit).toBeNull();
 });
