@@ -1,57 +1,57 @@
 import { hash } from "node:crypto";
 import { gzipSync } from "node:zlib";
 import { negotiate } from "@fastify/accept-negotiator";
-import type { FastifyReply } from "fastify";
+import type { FastifyReply, FastifyRequest } from "fastify";
 
 // A phone asks every time, with its ETag. Only a shared cache may answer by itself.
 const CACHE_CONTROL = "public, max-age=0, s-maxage=5";
-// Anything smaller fits one packet as it is.
+// Anything shorter fits one packet as it is.
 const MIN_COMPRESSED_BYTES = 1024;
 // Under half the time of the default level, for up to a fifth more bytes.
 const GZIP_OPTIONS = { level: 3 };
-const GZIP_ALLOWANCE = 0.25;
-
-/** Node cuts small buffers from shared slabs, and keeping one would keep its whole slab. */
-const detached = (bytes: Buffer) => Buffer.from(new Uint8Array(bytes).buffer);
 
 /** An answer as bytes, ready to be sent any number of times. */
-export class StoredReply {
-  readonly #json: Buffer;
-  readonly #tag: string;
-  readonly #etag: string;
-  #gzipped: Buffer | undefined;
+export interface StoredReply {
+  body: Buffer;
+  isGzipped: boolean;
+  etag: string;
+}
 
-  constructor(answer: unknown) {
-    this.#json = detached(Buffer.from(JSON.stringify(answer)));
-    this.#tag = `"${hash("sha1", this.#json, "base64url")}"`;
-    // Weak, because the plain and the compressed bytes share it.
-    this.#etag = `W/${this.#tag}`;
+export function acceptsGzip({ headers }: FastifyRequest): boolean {
+  return negotiate(headers["accept-encoding"] ?? "", ["gzip"]) !== null;
+}
+
+/** Node cuts small buffers from larger slabs, and keeping one would keep its whole slab. */
+function withOwnMemory(bytes: Buffer): Buffer {
+  const isSlice = bytes.length < bytes.buffer.byteLength;
+  return isSlice ? Buffer.from(new Uint8Array(bytes).buffer) : bytes;
+}
+
+export function toStoredReply(answer: unknown, mayGzip: boolean): StoredReply {
+  const json = Buffer.from(JSON.stringify(answer));
+  const isGzipped = mayGzip && json.length >= MIN_COMPRESSED_BYTES;
+  return {
+    body: withOwnMemory(isGzipped ? gzipSync(json, GZIP_OPTIONS) : json),
+    isGzipped,
+    // Weak, because the plain and the compressed reply share it.
+    etag: `W/"${hash("sha1", json, "base64url")}"`,
+  };
+}
+
+export function sendStoredReply(
+  reply: FastifyReply,
+  { body, isGzipped, etag }: StoredReply,
+): FastifyReply {
+  reply
+    .header("etag", etag)
+    .header("cache-control", CACHE_CONTROL)
+    .header("vary", "accept-encoding");
+  if (reply.request.headers["if-none-match"]?.includes(etag)) {
+    return reply.code(304).send();
   }
-
-  /** With room for the compressed copy, which is made when first asked for. */
-  get byteSize(): number {
-    return Math.ceil(this.#json.length * (1 + GZIP_ALLOWANCE));
-  }
-
-  sendAs(reply: FastifyReply): FastifyReply {
-    const { "if-none-match": heldTags, "accept-encoding": encodings = "" } =
-      reply.request.headers;
-    reply
-      .header("etag", this.#etag)
-      .header("cache-control", CACHE_CONTROL)
-      .header("vary", "accept-encoding");
-    if (heldTags?.includes(this.#tag)) return reply.code(304).send();
-
-    reply
-      .type("application/json; charset=utf-8")
-      .header("x-content-type-options", "nosniff");
-    if (
-      this.#json.length < MIN_COMPRESSED_BYTES ||
-      !negotiate(encodings, ["gzip"])
-    ) {
-      return reply.send(this.#json);
-    }
-    this.#gzipped ??= detached(gzipSync(this.#json, GZIP_OPTIONS));
-    return reply.header("content-encoding", "gzip").send(this.#gzipped);
-  }
+  if (isGzipped) reply.header("content-encoding", "gzip");
+  return reply
+    .type("application/json; charset=utf-8")
+    .header("x-content-type-options", "nosniff")
+    .send(body);
 }

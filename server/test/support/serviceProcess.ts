@@ -2,6 +2,7 @@ import { spawn } from "node:child_process";
 import { once } from "node:events";
 import { createInterface } from "node:readline";
 import { fileURLToPath } from "node:url";
+import project from "../../../package.json" with { type: "json" };
 import { TEST_SETTINGS } from "./service";
 
 const inServer = (path: string) =>
@@ -16,8 +17,10 @@ const FOR_TESTS: Launch = {
   command: ["--import", "tsx", inServer("src/commands/serve.ts")],
   settings: TEST_SETTINGS,
 };
+
+const startFlags = project.scripts.start.match(/--\S+/g) ?? [];
 export const AS_IN_PRODUCTION: Launch = {
-  command: ["--enable-source-maps", inServer("dist/serve.js")],
+  command: [...startFlags, inServer("dist/serve.js")],
   settings: { HOST: "127.0.0.1", PORT: "0" },
 };
 

@@ -1,7 +1,13 @@
+import type { FastifyRequest } from "fastify";
 import plugin from "fastify-plugin";
 import { LRUCache } from "lru-cache";
 import { Counter, Gauge } from "prom-client";
-import { StoredReply } from "../storedReply";
+import {
+  acceptsGzip,
+  sendStoredReply,
+  toStoredReply,
+  type StoredReply,
+} from "../storedReply";
 
 declare module "fastify" {
   interface FastifyContextConfig {
@@ -10,18 +16,20 @@ declare module "fastify" {
   }
 }
 
-export const CACHE_BYTES = 64 * 1024 * 1024;
+export const CACHE_BYTES = 32 * 1024 * 1024;
 export const CLOCK_EXPIRY_MS = 30_000;
 const BOOKKEEPING_BYTES = 1024;
 
+const keyOf = (request: FastifyRequest) =>
+  acceptsGzip(request) ? `gzip ${request.url}` : request.url;
+
 const emptyCache = () =>
-  new LRUCache<string, StoredReply, () => unknown>({
+  new LRUCache<string, StoredReply, () => Promise<StoredReply>>({
     maxSize: CACHE_BYTES,
-    sizeCalculation: (stored, url) =>
-      stored.byteSize + url.length + BOOKKEEPING_BYTES,
+    sizeCalculation: ({ body }, key) =>
+      body.length + key.length + BOOKKEEPING_BYTES,
     // Identical misses share one call. One that throws, as for a 404, stores nothing.
-    fetchMethod: async (_url, _expired, { context: answer }) =>
-      new StoredReply(await answer()),
+    fetchMethod: (_key, _expired, { context: load }) => load(),
     // A miss that is evicted while it waits still gets its answer.
     ignoreFetchAbort: true,
   });
@@ -48,8 +56,8 @@ export const replyCache = plugin((app, _options, done) => {
 
   // Ahead of validation, which a URL with a kept answer has already passed.
   app.addHook("preParsing", (request, reply, _payload, next) => {
-    const stored = cache.get(request.url);
-    if (stored) stored.sendAs(reply);
+    const stored = cache.get(keyOf(request));
+    if (stored) sendStoredReply(reply, stored);
     else next();
   });
 
@@ -57,15 +65,16 @@ export const replyCache = plugin((app, _options, done) => {
     const { handler, config } = route;
     const ttl = config?.dependsOnClock ? CLOCK_EXPIRY_MS : undefined;
     route.handler = async function (request, reply) {
-      const answer = () => {
+      const load = async () => {
         misses.inc();
-        return handler.call(this, request, reply);
+        const answer = await handler.call(this, request, reply);
+        return toStoredReply(answer, acceptsGzip(request));
       };
-      const stored = await cache.forceFetch(request.url, {
-        context: answer,
+      const stored = await cache.forceFetch(keyOf(request), {
+        context: load,
         ttl,
       });
-      return stored.sendAs(reply);
+      return sendStoredReply(reply, stored);
     };
   });
   done();
