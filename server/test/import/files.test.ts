@@ -1,3 +1,4 @@
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import { describe, expect, it } from "vitest";
 import writeExcelFile from "write-excel-file/node";
 import { placesOf, useDesk } from "./useDesk";
@@ -30,6 +31,7 @@ describe("a sheet as people save it", () => {
       "a byte-order mark and Windows line ends": `\ufeff${CLEAN.replaceAll("\n", "\r\n")}`,
       "mixed line ends": CLEAN.replace("\n", "\r"),
       "blank and ragged rows": `${CLEAN.replace(",,\n", "\n,,,,,\n").replace("2,1", "2,1,,\n  ")}`,
+      "a row of totals": `${CLEAN}Total,,,,2,1\n`,
       "a repeated header": CLEAN.replace("\nBirch", `\n${HEADER}\nBirch`),
       "headings as words": CLEAN.replace(
         HEADER,
@@ -112,6 +114,23 @@ describe("a workbook", () => {
     await expectSameAsClean({
       "season.xlsx": await writeExcelFile(tabs).toBuffer(),
     });
+  });
+
+  it("refuses an error cell, which is not an empty one", async () => {
+    const data = [
+      ["home", "away", "matchday"],
+      ["Alder", "Birch", 777],
+    ];
+    const parts = unzipSync(await writeExcelFile(data).toBuffer());
+    const tab = "xl/worksheets/sheet1.xml";
+    parts[tab] = strToU8(
+      strFromU8(parts[tab]).replace(
+        /<c r="C2".*?777/,
+        '<c r="C2" t="e"><v>#REF!',
+      ),
+    );
+    const { message } = await desk.refuse({ "week.xlsx": zipSync(parts) });
+    expect(message).toContain('row 2, column matchday: "#REF!"');
   });
 
   it("reads percentage cells", async () => {

@@ -53,6 +53,23 @@ describe("a match's identity", () => {
     expect(await desk.matches()).toMatchObject([{ matchday: 4 }]);
   });
 
+  it("moves a postponed match to another matchday", async () => {
+    await desk.publish(derby("matchday,status", "3,postponed"));
+    await desk.publish(derby(`matchday,${RESULT}`, "25,2026-02-11,1,0"));
+    expect(await desk.matches()).toMatchObject([
+      { matchday: 25, homeScore: 1 },
+    ]);
+  });
+
+  it("finds no room for a second meeting within a full fixture list", async () => {
+    await desk.publish(derby(`matchday,${RESULT}`, "1,2025-09-06,1,0"));
+    await desk.publish({ "matches.csv": "home,away,matchday\nBirch,Alder,2" });
+    const sidesSwapped = derby(`matchday,${RESULT}`, "2,2026-01-10,2,2");
+    expect((await desk.refuse(sidesSwapped)).message).toContain(
+      "ended 1-0 on 2025-09-06",
+    );
+  });
+
   it("refuses two different rows in a file, and warns of an exact repeat", async () => {
     const { problems } = await desk.refuse(
       results("Alder,Birch,1,0", "Alder FC,Birch,2,0"),

@@ -1,3 +1,4 @@
+import { randomBytes } from "node:crypto";
 import { truncate } from "node:fs/promises";
 import { join } from "node:path";
 import { importPaths } from "@centrespot/server/import/importPaths";
@@ -16,7 +17,7 @@ const desk = useDesk();
 /** A zip whose directory says that its one part is of this size. */
 function zipDeclaring(size: number) {
   const zip = Buffer.from(
-    zipSync({ "xl/worksheets/sheet1.xml": new Uint8Array(100) }),
+    zipSync({ "xl/worksheets/sheet1.xml": randomBytes(500_000) }),
   );
   const sizeField = zip.indexOf("PK\x01\x02") + 24;
   zip.writeUInt32LE(size, sizeField);
@@ -122,6 +123,15 @@ describe("a whole file", () => {
       "unpacks to more than the limit",
       "matches.xlsx",
       zipDeclaring(MAX_UNPACKED_BYTES + 1),
+    ],
+    [
+      "With the cell XFD400000",
+      "matches.xlsx",
+      zipSync({
+        "xl/worksheets/sheet1.xml": Buffer.from(
+          '<c r="XFD400000"><v>1</v></c>',
+        ),
+      }),
     ],
     ["not a .csv, .tsv or .xlsx file", "matches.xls", "old"],
   ])('is refused with "%s"', async (cause, name, content) => {

@@ -16,6 +16,9 @@ interface ColumnReader extends HeaderColumn {
   read: (raw: string) => Reading;
 }
 
+const LETTER = /\p{L}/u;
+const TOTALS = /^\s*(grand )?totals?:?\s*$/i;
+
 const isFilled = (cell: string) => cell.trim() !== "";
 
 function columnReaders(
@@ -50,10 +53,19 @@ function columnReaders(
   });
 }
 
+function isTotals(cells: string[]): boolean {
+  const words = cells.find((cell) => LETTER.test(cell));
+  return (
+    TOTALS.test(words ?? "") &&
+    cells.findLast((cell) => LETTER.test(cell)) === words
+  );
+}
+
 // Sheets that were pasted together repeat their header.
 function holdsData(cells: string[], { columns }: Header): boolean {
   return (
     cells.some(isFilled) &&
+    !isTotals(cells) &&
     columns.some(({ heading, position }) => cells[position]?.trim() !== heading)
   );
 }
@@ -68,7 +80,7 @@ function checkOverflow(
   const extra = cells.slice(width).find(isFilled);
   if (extra === undefined) return;
   const stray = `"${extra}" lies past the last column`;
-  if (/^[\d\s:/-]+$/.test(cells[width - 1] ?? "") && /\p{L}/u.test(extra)) {
+  if (/^[\d\s:/-]+$/.test(cells[width - 1] ?? "") && LETTER.test(extra)) {
     problems.warn(place, `${stray}, and was ignored.`);
   } else {
     problems.error(

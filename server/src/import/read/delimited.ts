@@ -25,11 +25,14 @@ function closeUpQuotes(text: string, separator: string): string {
   return text.includes('"') ? text.replace(quotedCell, "$1$2") : text;
 }
 
-function stopsMidRow(text: string, rows: readonly string[][]): boolean {
-  const [previous = [], last] = rows.slice(-2);
-  return (
-    !/\n\s*$/.test(text.slice(-80)) && !!last && last.length < previous.length
-  );
+/** Whether the last row is the only short one below the header. */
+function endsShort(rows: readonly string[][]): boolean {
+  const widths = rows
+    .filter((row) => row.join().trim())
+    .map((row) => row.length);
+  const widest = widths.reduce((a, b) => Math.max(a, b), 0);
+  const table = widths.slice(widths.indexOf(widest));
+  return table.findIndex((width) => width < widest) === table.length - 1;
 }
 
 export function readDelimited(file: string, bytes: Uint8Array): Grid[] {
@@ -45,11 +48,12 @@ export function readDelimited(file: string, bytes: Uint8Array): Grid[] {
       `A quoted cell in row ${(errors[0].row ?? 0) + 1} is not closed. Mend its quotation marks or, if the file was cut off, save it again.`,
     );
   }
-  if (stopsMidRow(text, data)) {
+  if (text.endsWith("\n")) {
+    data.pop();
+  } else if (endsShort(data)) {
     throw new UnreadableFile(
       `The file stops in the middle of row ${data.length}, so it looks cut off. Save it again or, if that row is whole, add a line break after it.`,
     );
   }
-  if (text.endsWith("\n")) data.pop();
   return [{ file, kind, cells: data, firstRow: 1 }];
 }

@@ -8,10 +8,13 @@ import { UnreadableFile, type Grid } from "./grid";
 
 const Text = z.string().nullish();
 const Goals = z.tuple([z.number(), z.number()]);
-const Score = z.union([
-  Goals.transform((ft) => ({ ft, ht: null, et: null })),
-  z.object({ ht: Goals.nullish(), ft: Goals.nullish(), et: Goals.nullish() }),
-]);
+const Score = z.union(
+  [
+    Goals.transform((ft) => ({ ft, ht: null, et: null })),
+    z.object({ ht: Goals.nullish(), ft: Goals.nullish(), et: Goals.nullish() }),
+  ],
+  'Write a score like {"ht": [1, 0], "ft": [2, 1]}',
+);
 const Match = z.object({
   team1: z.string(),
   team2: z.string(),

@@ -1,11 +1,10 @@
 import { basename } from "node:path";
-import { unzipSync } from "fflate";
 import { DateTime } from "luxon";
 import readExcelFile from "read-excel-file/universal";
 import { findHeader } from "../check/header";
-import { MAX_UNPACKED_BYTES, MEGABYTE } from "../limits";
 import type { Problems } from "../problems";
 import { kindNamed, UnreadableFile, type Grid } from "./grid";
+import { prepareArchive } from "./workbookArchive";
 
 // A time cell is a date on the workbook's day zero, which is in 1899 or 1904.
 const LAST_EPOCH_YEAR = 1904;
@@ -23,31 +22,15 @@ function cellText(cell: string | number | boolean | Date | null): string {
   return cell instanceof Date ? dateText(cell) : String(cell ?? "");
 }
 
-// The reader unpacks each part into a buffer of its declared size, so the sizes can be trusted.
-function unpackedSize(bytes: Uint8Array): number {
-  let total = 0;
-  unzipSync(bytes, {
-    filter: ({ originalSize }) => {
-      total += originalSize;
-      return false;
-    },
-  });
-  return total;
-}
-
 async function openTabs(bytes: Uint8Array) {
   try {
-    if (unpackedSize(bytes) <= MAX_UNPACKED_BYTES) {
-      return await readExcelFile(bytes);
-    }
-  } catch {
+    return await readExcelFile(prepareArchive(bytes));
+  } catch (error) {
+    if (error instanceof UnreadableFile) throw error;
     throw new UnreadableFile(
       "The file is not a whole .xlsx workbook: it is empty, cut off, locked with a password or in another format. Save it again as .xlsx.",
     );
   }
-  throw new UnreadableFile(
-    `The workbook unpacks to more than the limit of ${MAX_UNPACKED_BYTES / MEGABYTE} MB. Split it into several.`,
-  );
 }
 
 export async function readWorkbook(

@@ -1,11 +1,16 @@
 import type { Clubs } from "./clubs/clubs";
+import { removeClubs } from "./clubs/remove";
 import { resolveClubs } from "./clubs/resolveClubs";
 import type { Successors } from "./clubs/teamRows";
 import { applyAdjustments } from "./competitions/adjustments";
 import { Leagues } from "./competitions/leagues";
+import { removeCompetitions } from "./competitions/remove";
 import { Seasons } from "./competitions/seasons";
 import type { Context } from "./context";
-import { resolveDetails } from "./details/resolveDetails";
+import {
+  removeOrphanedDetails,
+  resolveDetails,
+} from "./details/resolveDetails";
 import { followMatches } from "./highlights/followMatches";
 import { applyHighlights } from "./highlights/highlightRows";
 import { followZoneChanges } from "./matches/kickoff";
@@ -14,12 +19,7 @@ import { Meetings } from "./matches/meetings";
 import { settleSchedules } from "./matches/schedule";
 import { applyPlayerRows } from "./players/playerRows";
 import { Players } from "./players/players";
-import {
-  removeClubs,
-  removeCompetitions,
-  removeOrphanedDetails,
-  removePlayers,
-} from "./removals";
+import { removePlayers } from "./players/remove";
 
 async function resolveMatches(
   context: Context,

@@ -10,7 +10,6 @@ import { namesOf } from "../names";
 import { playingIn, type Clubs } from "./clubs";
 import {
   mentionsIn,
-  type ClubRow,
   type Mention,
   type Newcomer,
   type SeasonMentions,

@@ -3,7 +3,11 @@ import { compareText } from "@centrespot/core/rules/collections";
 import { byMatchTime } from "@centrespot/core/rules/timeline";
 import { isKept, isRemoval, type Row } from "../../check/sheet";
 import type { Drafts, Match, MatchEvent } from "../../compare/drafts";
-import type { FindPlayer, Mention } from "../players/mentions";
+import {
+  playerMention,
+  type FindPlayer,
+  type Mention,
+} from "../players/mention";
 import type { Located } from "./detailGroups";
 import { replaceSet } from "./replaceSet";
 
@@ -12,14 +16,7 @@ type EventRow = Located<Row<"events">>;
 /** The player and, where there is one, the related player. */
 export function eventMentions({ row, match, teamId }: EventRow): Mention[] {
   const { related_player: name, related_player_id: editorId } = row;
-  const player = {
-    row,
-    column: "player",
-    name: row.player,
-    editorId: row.player_id,
-    teamId,
-    match,
-  };
+  const player = playerMention(row, teamId, match);
   return name === undefined && !editorId
     ? [player]
     : [player, { ...player, column: "related_player", name, editorId }];

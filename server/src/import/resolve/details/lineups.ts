@@ -4,7 +4,11 @@ import type { LineupEntry, Match } from "../../compare/drafts";
 import type { Problems } from "../../problems";
 import type { Context } from "../context";
 import { reportRepeat } from "../distinctRows";
-import type { FindPlayer, Mention } from "../players/mentions";
+import {
+  playerMention,
+  type FindPlayer,
+  type Mention,
+} from "../players/mention";
 import { TELL_NAMESAKES_APART } from "../players/players";
 import type { Located } from "./detailGroups";
 import { replaceSet } from "./replaceSet";
@@ -14,14 +18,7 @@ type LineupRow = Located<Row<"lineups">>;
 const STARTERS = 11;
 
 export function lineupMention({ row, match, teamId }: LineupRow): Mention {
-  return {
-    row,
-    column: "player",
-    name: row.player,
-    editorId: row.player_id,
-    teamId,
-    match,
-  };
+  return playerMention(row, teamId, match);
 }
 
 function toEntry(located: LineupRow, findPlayer: FindPlayer): LineupEntry {

@@ -5,7 +5,7 @@ import { idsOf } from "../../compare/draft";
 import type { Context } from "../context";
 import type { Directories } from "../directories";
 import { loadDetails } from "../loading";
-import { identifyMentions } from "../players/mentions";
+import { identifyMentions } from "../players/identifyMentions";
 import {
   applyPlayerStats,
   locatePlayerStats,
@@ -63,4 +63,10 @@ export async function resolveDetails(
     applyLineups(context, match, rows, findPlayer);
   await applyPlayerStats(context, stats, findPlayer);
   await checkGoalCounts(context, directories, events);
+}
+
+export function removeOrphanedDetails({ drafts }: Context): void {
+  for (const sets of [drafts.events, drafts.lineups]) {
+    sets.removeWhere(({ id }) => !drafts.matches.find(id));
+  }
 }

@@ -1,5 +1,6 @@
+import { matchesByTeam } from "@centrespot/core/rules/pairing";
 import { stageKey } from "@centrespot/core/rules/stage";
-import type { Row } from "../../check/sheet";
+import { isKept, type Row } from "../../check/sheet";
 import type { Match } from "../../compare/drafts";
 import { agree, conflict } from "../overlay";
 import { pairUp, type Pair } from "../pairUp";
@@ -47,10 +48,29 @@ export function isSameMeeting(a: Match, b: Match): boolean {
   return !(scoresDiffer && conflict(a.date, b.date));
 }
 
+/**
+ * Another matchday mostly means another meeting. But where no pairing repeats, a
+ * postponed match has moved there, and a full fixture list has no room for one.
+ */
+function canOnlyHaveMoved(
+  match: Match,
+  stage: Match[],
+  matchday?: number,
+): boolean {
+  if (new Set(stage.map(pairingKey)).size < stage.length) return false;
+  const clubs = matchesByTeam(stage).size;
+  const isFull = stage.length === clubs * (clubs - 1);
+  return (
+    match.status === "postponed" ||
+    (isFull && stage.some((other) => other.matchday === matchday))
+  );
+}
+
 /** Pairs one file's rows for a pairing with its known meetings. */
 export function pairWithMeetings(
   rows: MatchRow[],
   meetings: Match[],
+  stageOf: (match: Match) => Match[],
 ): Pair<MatchRow, Match>[] {
   const onlyLaterStages = meetings.every(({ stage }) => stage !== null);
   return pairUp(rows, meetings, [
@@ -61,6 +81,10 @@ export function pairWithMeetings(
       sameStage(row, match) &&
       (row.matchday === undefined ||
         (match.matchdayInferred && !mayBeSecondMeeting(row, match))),
+    (row, match) =>
+      isKept(row) &&
+      sameStage(row, match) &&
+      canOnlyHaveMoved(match, stageOf(match), row.matchday),
     (row, match) =>
       onlyLaterStages &&
       row.stage === undefined &&

@@ -110,20 +110,20 @@ function applyPairing(
   league: League,
   meetings: Meetings,
 ): void {
-  for (const { row, item: known, unclear } of pairWithMeetings(
-    rows,
-    meetings.of(pairing),
-  )) {
+  const pairs = pairWithMeetings(rows, meetings.of(pairing), (match) =>
+    meetings.inStageOf(match),
+  );
+  for (const { row, item: known, unclear } of pairs) {
     if (unclear) {
       meetings.reportUnclear(row);
     } else if (
       known &&
-      row.matchday === undefined &&
+      row.matchday !== known.matchday &&
       mayBeSecondMeeting(row, known)
     ) {
       problems.error(
         row,
-        `${row.home} v ${row.away} ended ${known.homeScore}-${known.awayScore} on ${known.date}, so with another date and score this may be a second meeting. Give its matchday: ${known.matchday} to correct that match, or another to add one.`,
+        `${row.home} v ${row.away} ended ${known.homeScore}-${known.awayScore} on ${known.date}, so with another date and score this may be a second meeting. Give its matchday: ${known.matchday} to correct that match, or a new one to add a match.`,
         "matchday",
       );
     } else if (isRemoval(row)) {

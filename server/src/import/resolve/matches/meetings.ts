@@ -54,6 +54,14 @@ export class Meetings {
     return ids.flatMap((id) => this.context.drafts.matches.find(id) ?? []);
   }
 
+  inStageOf(match: Match): Match[] {
+    return this.context.drafts.matches
+      .all()
+      .filter(
+        (other) => other.seasonId === match.seasonId && sameStage(other, match),
+      );
+  }
+
   put(match: Match, source: MatchRow): void {
     this.index(this.context.drafts.matches.put(match));
     this.sources.set(match.id, source);

@@ -14,7 +14,7 @@ type Outcome = Pick<
   | "htHome"
   | "htAway"
 >;
-type Standing = Pick<Match, "status" | "awarded">;
+type State = Pick<Match, "status" | "awarded">;
 
 const NO_SCORES = {
   homeScore: null,
@@ -32,7 +32,7 @@ export function predatesResult(row: MatchRow, match: Match): boolean {
   );
 }
 
-function impliedStanding(row: MatchRow, match: Match): Standing {
+function impliedState(row: MatchRow, match: Match): State {
   if (row.home_score !== undefined) {
     const isSame =
       row.home_score === match.homeScore && row.away_score === match.awayScore;
@@ -48,10 +48,10 @@ function impliedStanding(row: MatchRow, match: Match): Standing {
   };
 }
 
-function standingAfter(row: MatchRow, match: Match): Standing {
+function stateAfter(row: MatchRow, match: Match): State {
   switch (row.status) {
     case undefined:
-      return impliedStanding(row, match);
+      return impliedState(row, match);
     case "awarded":
       return { status: "finished", awarded: true };
     case "abandoned":
@@ -62,15 +62,11 @@ function standingAfter(row: MatchRow, match: Match): Standing {
   }
 }
 
-function noteAfter(
-  row: MatchRow,
-  match: Match,
-  standing: Standing,
-): string | null {
+function noteAfter(row: MatchRow, match: Match, state: State): string | null {
   if (row.note !== undefined) return row.note;
   // A note that explained a postponement or an award ends with it.
   const hasMovedOn =
-    standing.status !== match.status || standing.awarded !== match.awarded;
+    state.status !== match.status || state.awarded !== match.awarded;
   const stillTrue = hasMovedOn ? null : match.note;
   if (row.status === "awarded") return stillTrue ?? "Awarded";
   if (row.status === "abandoned") {
@@ -121,13 +117,13 @@ export function outcomeAfter(
   match: Match,
   problems: Problems,
 ): Outcome {
-  const standing = standingAfter(row, match);
+  const state = stateAfter(row, match);
   const fullTime = readSides(row, "home_score", "away_score", problems);
   const halfTime = readSides(row, "ht_home", "ht_away", problems);
   // A live score, or one from the pitch, does not stand in for a final or an awarded one.
   const needsNewScore =
-    standing.status === "finished" &&
-    (match.status !== "finished" || standing.awarded !== match.awarded);
+    state.status === "finished" &&
+    (match.status !== "finished" || state.awarded !== match.awarded);
   const { homeScore, awayScore } = needsNewScore ? NO_SCORES : match;
   const scores = overlay(
     { homeScore, awayScore, htHome: match.htHome, htAway: match.htAway },
@@ -138,13 +134,12 @@ export function outcomeAfter(
       htAway: halfTime.away,
     },
   );
-  const hasStarted =
-    standing.status === "finished" || standing.status === "live";
+  const hasStarted = state.status === "finished" || state.status === "live";
   const outcome = {
-    ...standing,
+    ...state,
     ...(hasStarted ? scores : NO_SCORES),
-    ...(standing.awarded && { htHome: null, htAway: null }),
-    note: noteAfter(row, match, standing),
+    ...(state.awarded && { htHome: null, htAway: null }),
+    note: noteAfter(row, match, state),
   };
   checkOutcome(row, outcome, problems);
   return outcome;

@@ -1,3 +1,4 @@
+import { PlayerFigures } from "@centrespot/core/records/player";
 import { isAnyOf } from "../../../db/bulk";
 import { givenPlayerStats } from "../../../db/schema/players";
 import { sheetsOf, type Row } from "../../check/sheet";
@@ -7,18 +8,20 @@ import type { Directories } from "../directories";
 import { distinctRows } from "../distinctRows";
 import { conflict, overlay } from "../overlay";
 import { pairWithin, type Likeness } from "../pairUp";
-import type { FindPlayer, Mention } from "./mentions";
+import { playerMention, type FindPlayer, type Mention } from "./mention";
 
 type StatsRow = Row<"player_stats"> & { seasonId: string; teamId?: string };
 
-const NO_FIGURES = {
-  appearances: null,
-  goals: null,
-  assists: null,
-  minutes: null,
-  yellow: null,
-  red: null,
-};
+const FIGURES = PlayerFigures.keyof().options;
+
+/** A figure that the row does not give stays as it was. */
+function figuresAfter(row: StatsRow, known?: GivenStats): PlayerFigures {
+  const figures = FIGURES.map((name) => [
+    name,
+    row[name] === undefined ? (known?.[name] ?? null) : row[name],
+  ]);
+  return PlayerFigures.parse(Object.fromEntries(figures));
+}
 
 const LIKENESSES: Likeness<StatsRow, GivenStats>[] = [
   (row, stats) => (row.teamId ?? null) === stats.teamId,
@@ -44,13 +47,7 @@ export function locatePlayerStats(
 }
 
 export function statsMention(row: StatsRow): Mention {
-  return {
-    row,
-    column: "player",
-    name: row.player,
-    editorId: row.player_id,
-    teamId: row.teamId,
-  };
+  return playerMention(row, row.teamId);
 }
 
 function applySheet(
@@ -70,17 +67,7 @@ function applySheet(
     LIKENESSES,
   );
   for (const { row, item: known, unclear } of pairs) {
-    const {
-      seasonId,
-      playerId,
-      teamId,
-      appearances,
-      goals,
-      assists,
-      minutes,
-      yellow,
-      red,
-    } = row;
+    const { seasonId, playerId, teamId } = row;
     if (unclear) {
       problems.error(
         row,
@@ -90,24 +77,13 @@ function applySheet(
     } else if (row.remove) {
       if (known) draft.remove(known.id);
     } else {
-      const stats: GivenStats = known ?? {
-        id: draft.newId("g", seasonId, playerId, teamId),
+      draft.put({
+        id: known?.id ?? draft.newId("g", seasonId, playerId, teamId),
         seasonId,
         playerId,
-        teamId: null,
-        ...NO_FIGURES,
-      };
-      draft.put(
-        overlay(stats, {
-          teamId,
-          appearances,
-          goals,
-          assists,
-          minutes,
-          yellow,
-          red,
-        }),
-      );
+        teamId: teamId ?? known?.teamId ?? null,
+        ...figuresAfter(row, known),
+      });
     }
   }
 }
