@@ -19,7 +19,7 @@ async function start(environment = {}) {
   return service;
 }
 
-test("SIGTERM under load drops no request on any open connection", async () => {
+test("SIGTERM under load refuses new connections, and drops no request on an open one", async () => {
   const service = await start({ DRAIN_MS: "120000" });
   const connections = Array.from(
     { length: 32 },
@@ -30,16 +30,19 @@ test("SIGTERM under load drops no request on any open connection", async () => {
   );
 
   const bodies = [];
-  async function askUntilToldToClose(agent) {
-    const { body, headers } = await ask(service.url, unseen(standings), agent);
-    bodies.push(body);
-    if (headers.connection !== "close") await askUntilToldToClose(agent);
+  async function askUntilFailure(agent) {
+    try {
+      for (;;)
+        bodies.push((await ask(service.url, unseen(standings), agent)).body);
+    } catch (error) {
+      return error.code;
+    }
   }
-  const clients = Promise.all(connections.map(askUntilToldToClose));
+  const failures = Promise.all(connections.map(askUntilFailure));
   await until(() => bodies.length > 200);
-  const [exitCode] = await Promise.all([service.stop(), clients]);
 
-  expect(exitCode).toBe(0);
+  expect(await service.stop()).toBe(0);
+  expect(new Set(await failures)).toEqual(new Set(["ECONNREFUSED"]));
   expect(new Set(bodies)).toEqual(new Set([table]));
 });
 
