@@ -35,6 +35,7 @@ module.exports = {
     project("android", "screens"),
     { ...project("ios", "units"), displayName: "Units" },
   ],
+  maxWorkers: "100%",
   // Generous, because no test measures time: this only ends a hang.
   testTimeout: 300_000,
 };

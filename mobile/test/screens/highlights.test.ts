@@ -109,6 +109,15 @@ describe("the list", () => {
     expect(titles()).toContain("Just in");
   });
 
+  test("asks for its first page alone when pulled, and pages on from there", async () => {
+    await scrollDown(2);
+    await scrollTo(0);
+    service.takeRequests();
+    await pullToRefresh();
+    expect(service.takeRequests()).toEqual(["/highlights?pageSize=20"]);
+    expect(await scrollDown(3)).toContain(highlights[20].title);
+  });
+
   test("moves its days on when the app returns the next morning", async () => {
     await stayAwayFor(DAY);
     expect(headings()).not.toContain("Today");

@@ -167,6 +167,12 @@ describe("a saved comparison", () => {
     expect(text(DATED)).toBeVisible();
   });
 
+  test("swaps sides with those figures", async () => {
+    await tap(/^Derby/);
+    await tap("Swap sides");
+    expect(pairedBars()).toContain("Draws: Barcelona 2, Real Madrid 1");
+  });
+
   test("falls back on those figures when the service is down", async () => {
     service.mode = "failing";
     await goOnline();

@@ -1,4 +1,5 @@
 import { screen, userEvent } from "expo-router/testing-library";
+import { AccessibilityInfo } from "react-native";
 import { installAfresh, launch, relaunch, service } from "../support/app";
 import { SECOND } from "../support/clock";
 import { fill, press, settle, tap, wait } from "../support/gestures";
@@ -214,6 +215,18 @@ describe("a search's reply", () => {
     expect(text(/^Can't reach server/)).toBeVisible();
     expect(text("No Data")).toBeNull();
   });
+});
+
+test.each([
+  ["a", "Enter at least 2 characters"],
+  ["zzqx", "No Data"],
+  ["real", "3 results"],
+])("a screen reader answers a search for %j with %j", async (query, words) => {
+  await launch();
+  await search("Left team", query);
+  expect(AccessibilityInfo.announceForAccessibility.mock.calls).toEqual([
+    [words],
+  ]);
 });
 
 describe("player search", () => {

@@ -3,3 +3,6 @@ import "../support/phone/nativeModules";
 import "expo-router/testing-library";
 import "../units/setUp";
 import "../support/console";
+
+// React records a stack for every element, which is slow at Jest's depth of 100.
+Error.stackTraceLimit = 10;

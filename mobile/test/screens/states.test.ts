@@ -12,6 +12,7 @@ import {
   labelled,
   OFFLINE_BANNER,
   text,
+  texts,
   UNREACHABLE,
 } from "../support/queries";
 import { EVERYTHING } from "../support/service";
@@ -65,7 +66,7 @@ describe.each`
     service.recover();
     await tap("Retry");
     expect(labelled(content)).toBeVisible();
-    expect(screen.queryAllByText(UNREACHABLE)).toHaveLength(0);
+    expect(texts(UNREACHABLE)).toHaveLength(0);
   });
 
   test("says when it is offline, and loads by itself once it is not", async () => {
