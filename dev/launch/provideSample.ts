@@ -3,8 +3,8 @@ import { rename, rm } from "node:fs/promises";
 import { join } from "node:path";
 import type { Database, Transaction } from "@centrespot/server/db/connection";
 import { publications } from "@centrespot/server/db/schema/publications";
-import { importPaths } from "@centrespot/server/import/importPaths";
-import { max, sql } from "drizzle-orm";
+import { importPaths, takeTurn } from "@centrespot/server/import/importPaths";
+import { max } from "drizzle-orm";
 import { sampleDirs, writeSample } from "../sample/writeSample";
 import { clearContent } from "./clearContent";
 import { readMark, writeMark } from "./sampleMark";
@@ -14,8 +14,6 @@ export interface ProvidedContent {
   /** The sample's media, where the database holds the sample. */
   mediaDir?: string;
 }
-
-const TAKE_TURN_WITH_IMPORTS = sql`select pg_advisory_xact_lock(hashtext('centrespot import'))`;
 
 async function contentVersion(tx: Transaction): Promise<number> {
   const [latest] = await tx
@@ -48,7 +46,7 @@ export function provideSample(
   tell: (news: string) => void,
 ): Promise<ProvidedContent> {
   return db.transaction(async (tx) => {
-    await tx.execute(TAKE_TURN_WITH_IMPORTS);
+    await takeTurn(tx);
     const mark = await readMark(tx);
     const hasImports = (await contentVersion(tx)) !== (mark?.version ?? 0);
     if (hasImports)

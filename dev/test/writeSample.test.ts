@@ -12,6 +12,7 @@ import { sumBy } from "@centrespot/core/rules/collections";
 import { isGoal } from "@centrespot/core/rules/timeline";
 import type { Content } from "@centrespot/server/content/content";
 import { openContent } from "@centrespot/server/content/openContent";
+import { checkedContent } from "@centrespot/server/test/content/checkedContent";
 import {
   importPaths,
   type ImportSummary,
@@ -35,7 +36,7 @@ beforeAll(async () => {
   database = await createTestDatabase();
   const { sheetsDir } = await writeSample(folder, NOW);
   summary = await importPaths(database.db, [sheetsDir]);
-  content = openContent(database.db, () => NOW);
+  content = checkedContent(openContent(database.db, () => NOW));
 });
 
 afterAll(async () => {

@@ -33,6 +33,7 @@ CREATE TABLE "seasons" (
 CREATE TABLE "player_cards" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"team_id" text COLLATE "C",
+	"squad_key" text COLLATE "C" NOT NULL,
 	"record" json NOT NULL
 );
 --> statement-breakpoint

@@ -1,4 +1,4 @@
-import { compareText } from "../rules/collections";
+import { sortByText } from "../rules/collections";
 
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_SPELLINGS: Record<string, string> = {
@@ -42,8 +42,5 @@ export function sortByName<Item>(
   items: readonly Item[],
   nameOf: (item: Item) => string,
 ): Item[] {
-  return items
-    .map((item) => ({ item, name: foldName(nameOf(item)) }))
-    .sort((a, b) => compareText(a.name, b.name))
-    .map(({ item }) => item);
+  return sortByText(items, (item) => foldName(nameOf(item)));
 }

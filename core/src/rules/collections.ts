@@ -24,3 +24,13 @@ export function sumBy<Item>(
 export function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
+
+export function sortByText<Item>(
+  items: readonly Item[],
+  textOf: (item: Item) => string,
+): Item[] {
+  return items
+    .map((item) => ({ item, text: textOf(item) }))
+    .sort((a, b) => compareText(a.text, b.text))
+    .map(({ item }) => item);
+}

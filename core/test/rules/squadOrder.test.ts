@@ -1,5 +1,9 @@
 import { expect, test } from "vitest";
-import { inLineupOrder, inSquadOrder } from "../../src/rules/squadOrder";
+import { sortByText } from "../../src/rules/collections";
+import { inLineupOrder, squadKey } from "../../src/rules/squadOrder";
+
+const inSquadOrder = (squad) =>
+  sortByText(squad, (player) => squadKey(player, player.name));
 
 test.each([
   ["Goalkeeper", "Defender", "Midfielder", "Forward", null],

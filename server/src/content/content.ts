@@ -12,9 +12,11 @@ import type { Player, PlayerDetail } from "@centrespot/core/records/player";
 import type { StandingRow, TableView } from "@centrespot/core/records/standing";
 import type { Team } from "@centrespot/core/records/team";
 import type { TeamStats } from "@centrespot/core/records/teamStats";
+import type { Sendable } from "./JsonText";
 
+type Given<Answer> = Promise<Sendable<Answer>>;
 /** Null when an id in the question is unknown. */
-type Found<Answer> = Promise<Answer | null>;
+type Found<Answer> = Promise<Sendable<Answer> | null>;
 
 export interface HighlightPage {
   page: number;
@@ -34,7 +36,7 @@ export interface TableChoice {
  * it is wholly from before an import or wholly from after it.
  */
 export interface Content {
-  searchTeams(query: string, limit: number): Promise<Team[]>;
+  searchTeams(query: string, limit: number): Given<Team[]>;
   team(id: string): Found<Team>;
   /** Without a season: the team's current one, or else its latest. */
   teamStats(id: string, seasonId?: string): Found<TeamStats>;
@@ -49,7 +51,7 @@ export interface Content {
   ): Found<MatchInSeason[]>;
   forecast(homeId: string, awayId: string): Found<Forecast>;
 
-  leagues(): Promise<League[]>;
+  leagues(): Given<League[]>;
   season(id: string): Found<SeasonDetail>;
   standings(seasonId: string, choice: TableChoice): Found<StandingRow[]>;
   /** In order of play. */
@@ -58,13 +60,13 @@ export interface Content {
 
   match(id: string): Found<MatchDetail>;
   /** Each team's live or next match, soonest first. */
-  nextMatches(teamIds: string[]): Promise<MatchInSeason[]>;
+  nextMatches(teamIds: string[]): Given<MatchInSeason[]>;
   /** A few notable matches to come or, when there is none, the latest played. */
-  featuredMatches(): Promise<MatchInSeason[]>;
+  featuredMatches(): Given<MatchInSeason[]>;
 
-  highlights(page: HighlightPage): Promise<Highlight[]>;
+  highlights(page: HighlightPage): Given<Highlight[]>;
   highlight(id: string): Found<Highlight>;
 
-  searchPlayers(query: string, limit: number): Promise<Player[]>;
+  searchPlayers(query: string, limit: number): Given<Player[]>;
   player(id: string): Found<PlayerDetail>;
 }

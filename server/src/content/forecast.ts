@@ -66,7 +66,7 @@ export async function readForecast(
   awayId: string,
   now: Date,
 ): Promise<Forecast | null> {
-  const [home, away] = await selectSides(db, { homeId, awayId });
+  const [home, away] = (await selectSides(db, { homeId, awayId })).parse();
   if (!home || !away) return null;
   return forecastFor(home.club, away.club, dayOf(now));
 }

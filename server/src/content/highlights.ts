@@ -64,7 +64,7 @@ export function readHighlights(
   db: Database,
   { page, pageSize, after }: HighlightPage,
   now: Date,
-): Promise<Highlight[]> {
+) {
   return selectPage(db, {
     afterTime: after?.publishedAt ?? "infinity",
     afterId: after?.id ?? "",

@@ -41,7 +41,8 @@ const selectLeagues = prepareList<{ now: Date }, League>("leagues", (param) => {
 });
 
 export async function readLeagues(db: Database, now: Date): Promise<League[]> {
-  return sortByName(await selectLeagues(db, { now }), ({ name }) => name);
+  const all = await selectLeagues(db, { now });
+  return sortByName(all.parse(), ({ name }) => name);
 }
 
 type StoredSeason = Pick<Season, "isCurrent"> & {
@@ -64,6 +65,6 @@ export async function readSeason(
   id: string,
   now: Date,
 ): Promise<SeasonDetail | null> {
-  const stored = await selectSeason(db, { id, now });
-  return stored && { ...stored.detail, isCurrent: stored.isCurrent };
+  const stored = (await selectSeason(db, { id, now }))?.parse();
+  return stored ? { ...stored.detail, isCurrent: stored.isCurrent } : null;
 }

@@ -97,7 +97,7 @@ export async function readMatch(
   id: string,
   now: Date,
 ): Promise<MatchDetail | null> {
-  const stored = await selectDetail(db, { id, now });
+  const stored = (await selectDetail(db, { id, now }))?.parse();
   if (!stored) return null;
   const { match, events, lineups, stats, highlightId } = stored;
   return {

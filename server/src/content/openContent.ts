@@ -24,7 +24,7 @@ export function openContent(
     teamStats: (id, seasonId) =>
       readTeamStats(db, { id, seasonId: seasonId ?? null, now: clock() }),
     teamMatches: (id) => readTeamMatches(db, { id, now: clock() }),
-    squad: (teamId) => readSquad(db, teamId),
+    squad: (teamId) => readSquad(db, { teamId }),
     meetings: (a, b, statuses) => readMeetings(db, { a, b, statuses }),
     forecast: (homeId, awayId) => readForecast(db, homeId, awayId, clock()),
 

@@ -4,7 +4,6 @@ import type {
   PlayerFigures,
   PlayerSeasonStat,
 } from "@centrespot/core/records/player";
-import { inSquadOrder } from "@centrespot/core/rules/squadOrder";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Database } from "../db/connection";
 import {
@@ -54,7 +53,7 @@ export async function readPlayer(
   id: string,
   now: Date,
 ): Promise<PlayerDetail | null> {
-  const career = await selectCareer(db, { id, now });
+  const career = (await selectCareer(db, { id, now }))?.parse();
   if (!career) return null;
   const seasonStats = career.spells.map(({ figures, season, team }) => ({
     playerId: id,
@@ -66,18 +65,13 @@ export async function readPlayer(
   return { ...career.player, seasonStats };
 }
 
-const selectSquad = prepare<{ teamId: string }, Player[]>("squad", (param) => {
-  const squad = jsonArray(
-    playerCards.record,
-    sql`from ${playerCards} where ${playerCards.teamId} = ${teams.id} order by ${playerCards.id}`,
-  );
-  return sql`select ${squad} from ${teams} where ${teams.id} = ${presentTeamId(param("teamId"))}`;
-});
-
-export async function readSquad(
-  db: Database,
-  teamId: string,
-): Promise<Player[] | null> {
-  const squad = await selectSquad(db, { teamId });
-  return squad && inSquadOrder(squad);
-}
+export const readSquad = prepare<{ teamId: string }, Player[]>(
+  "squad",
+  (param) => {
+    const squad = jsonArray(
+      playerCards.record,
+      sql`from ${playerCards} where ${playerCards.teamId} = ${teams.id} order by ${playerCards.squadKey}, ${playerCards.id}`,
+    );
+    return sql`select ${squad} from ${teams} where ${teams.id} = ${presentTeamId(param("teamId"))}`;
+  },
+);

@@ -12,6 +12,7 @@ import {
   teamTerms,
   type TermsTable,
 } from "../db/schema/search";
+import type { Sendable } from "./JsonText";
 import { jsonArray } from "./sql/json";
 import { prepareList, unseenByPlanner, type Param } from "./sql/prepare";
 
@@ -84,7 +85,7 @@ function searchIn<Found>(
     db: Database,
     query: string,
     limit: number,
-  ): Promise<Found[]> => {
+  ): Promise<Sendable<Found[]>> => {
     const words = foldedWords(query);
     const longestWord = words.reduce(
       (a, b) => (b.length >= a.length ? b : a),

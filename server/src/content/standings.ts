@@ -8,6 +8,7 @@ import { sql } from "drizzle-orm";
 import type { Database } from "../db/connection";
 import { regularPhases, seasonTables } from "../db/schema/derived";
 import type { TableChoice } from "./content";
+import type { Sendable } from "./JsonText";
 import { prepare } from "./sql/prepare";
 
 const selectTable = prepare<
@@ -35,9 +36,9 @@ export async function readStandings(
   db: Database,
   seasonId: string,
   { view, matchday }: TableChoice,
-): Promise<StandingRow[] | null> {
+): Promise<Sendable<StandingRow[]> | null> {
   if (matchday === undefined) return selectTable(db, { seasonId, view });
-  const phase = await selectRegularPhase(db, { seasonId });
+  const phase = (await selectRegularPhase(db, { seasonId }))?.parse();
   if (!phase) return null;
   const table = buildTable(afterMatchday(phase, matchday), view);
   return table.map((row) => ({ seasonId, ...row }));

@@ -72,7 +72,7 @@ export async function readTeamStats(
   db: Database,
   question: StatsQuestion,
 ): Promise<TeamStats | null> {
-  const stored = await selectStats(db, question);
+  const stored = (await selectStats(db, question))?.parse();
   if (!stored) return null;
   const { team, seasons, stats } = stored;
   if (!stats && question.seasonId !== null) return null;

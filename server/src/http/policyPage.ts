@@ -47,6 +47,7 @@ const POLICY = /* HTML */ `
     <li>A copy of content, limited in size, to read offline for 24 hours</li>
     <li>Cached pictures</li>
   </ul>
+  <p>On an iPhone or iPad, your own device backups may include these.</p>
 
   <h2>Sent to our service</h2>
   <p>

@@ -2,6 +2,7 @@ import { hash } from "node:crypto";
 import { gzipSync } from "node:zlib";
 import { negotiate } from "@fastify/accept-negotiator";
 import type { FastifyReply, FastifyRequest } from "fastify";
+import { toJson } from "../content/JsonText";
 
 // A phone asks every time, with its ETag. Only a shared cache may answer by itself.
 const CACHE_CONTROL = "public, max-age=0, s-maxage=5";
@@ -28,7 +29,7 @@ function withOwnMemory(bytes: Buffer): Buffer {
 }
 
 export function toStoredReply(answer: unknown, mayGzip: boolean): StoredReply {
-  const json = Buffer.from(JSON.stringify(answer));
+  const json = Buffer.from(toJson(answer));
   const isGzipped = mayGzip && json.length >= MIN_COMPRESSED_BYTES;
   return {
     body: withOwnMemory(isGzipped ? gzipSync(json, GZIP_OPTIONS) : json),

@@ -1,5 +1,5 @@
 import { sql } from "drizzle-orm";
-import type { Database } from "../db/connection";
+import type { Database, Transaction } from "../db/connection";
 import { checkGrid } from "./check/checkGrid";
 import { checkFlags } from "./check/flags";
 import type { Sheet } from "./check/sheet";
@@ -15,7 +15,9 @@ import { summarize, type ImportSummary } from "./summary";
 
 export { ImportRefused, type ImportOptions, type ImportSummary };
 
-const TAKE_TURN = sql`select pg_advisory_xact_lock(hashtext('centrespot import'))`;
+/** Waits for any other import, and holds off the next until this transaction ends. */
+export const takeTurn = (tx: Transaction) =>
+  tx.execute(sql`select pg_advisory_xact_lock(hashtext('centrespot import'))`);
 
 async function readSheets(
   paths: string[],
@@ -56,7 +58,7 @@ export async function importPaths(
 
   return db.transaction(async (tx) => {
     options.onProgress?.({ step: "Waiting for other imports" });
-    await tx.execute(TAKE_TURN);
+    await takeTurn(tx);
 
     options.onProgress?.({ step: "Resolving names" });
     const drafts = openDrafts(tx);

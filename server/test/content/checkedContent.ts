@@ -9,6 +9,7 @@ import { StandingRow } from "@centrespot/core/records/standing";
 import { Team } from "@centrespot/core/records/team";
 import { TeamStats } from "@centrespot/core/records/teamStats";
 import type { Content } from "@centrespot/server/content/content";
+import { toJson } from "@centrespot/server/content/JsonText";
 import { expect } from "vitest";
 
 const RECORD_OF = {
@@ -38,7 +39,7 @@ export function checkedContent(content: Content): Content {
   const checked = Object.entries(RECORD_OF).map(([question, record]) => [
     question,
     async (...values) => {
-      const answer = await content[question](...values);
+      const answer = JSON.parse(toJson(await content[question](...values)));
       expect(answer).toStrictEqual(record.parse(answer));
       return answer;
     },

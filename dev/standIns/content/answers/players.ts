@@ -3,9 +3,10 @@ import type { Player, PlayerDetail } from "@centrespot/core/records/player";
 import { withGivenFigures } from "@centrespot/core/rules/givenFigures";
 import { leadersBy } from "@centrespot/core/rules/leaders";
 import type { Performance } from "@centrespot/core/rules/performance";
+import { sortByText } from "@centrespot/core/rules/collections";
 import { seasonPerformances } from "@centrespot/core/rules/playerFigures";
 import { hasResult } from "@centrespot/core/rules/result";
-import { inSquadOrder } from "@centrespot/core/rules/squadOrder";
+import { squadKey } from "@centrespot/core/rules/squadOrder";
 import { givenFigures, players, seasonRef, seasons, teams } from "../fixtures";
 import { byId } from "./lookUp";
 import { matchDetail } from "./matches";
@@ -23,7 +24,10 @@ function performancesIn(seasonId: string): Performance[] {
 
 export function squad(id: string): Player[] {
   const team = byId(teams, id);
-  return inSquadOrder(players.filter(({ teamId }) => teamId === team.id));
+  return sortByText(
+    players.filter(({ teamId }) => teamId === team.id),
+    (player) => squadKey(player, player.name),
+  );
 }
 
 export function playerDetail(id: string): PlayerDetail {

@@ -1,6 +1,7 @@
 import { fillPlaceholders, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { PgDialect } from "drizzle-orm/pg-core";
 import type { Database } from "../../db/connection";
+import { JsonText } from "../JsonText";
 
 type Values = Record<string, unknown>;
 export type Param<Question> = (name: keyof Question & string) => SQLWrapper;
@@ -10,24 +11,27 @@ type Statement<Question, Answer> = (
 ) => Promise<Answer>;
 
 const dialect = new PgDialect({ casing: "snake_case" });
+const UNPARSED = { getTypeParser: () => String };
 
 /**
  * A statement that is written once, and parsed once per connection. It selects
- * one value, usually JSON, and answers null when it finds no row.
+ * one JSON value, and answers null when it finds no row.
  */
 export function prepare<Question extends Values, Answer>(
   name: string,
   write: (param: Param<Question>) => SQL,
-): Statement<Question, Answer | null> {
+): Statement<Question, JsonText<Answer> | null> {
   const query = dialect.sqlToQuery(write(sql.placeholder).inlineParams());
   return async (db, question) => {
-    const { rows } = await db.$client.query<[Answer]>({
+    const { rows } = await db.$client.query<[string | null]>({
       name,
       text: query.sql,
       values: fillPlaceholders(query.params, question),
       rowMode: "array",
+      types: UNPARSED,
     });
-    return rows[0]?.[0] ?? null;
+    const json = rows[0]?.[0];
+    return json ? new JsonText(json) : null;
   };
 }
 
@@ -35,12 +39,13 @@ export function prepare<Question extends Values, Answer>(
 export function prepareList<Question extends Values, Item>(
   name: string,
   write: (param: Param<Question>) => SQL,
-): Statement<Question, Item[]> {
+): Statement<Question, JsonText<Item[]>> {
   const select = prepare<Question, Item[]>(
     name,
     (param) => sql`select ${write(param)}`,
   );
-  return async (db, question) => (await select(db, question)) ?? [];
+  return async (db, question) =>
+    (await select(db, question)) ?? new JsonText("[]");
 }
 
 /**

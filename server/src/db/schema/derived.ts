@@ -152,6 +152,7 @@ export const playerCards = pgTable(
   {
     id: key().primaryKey(),
     teamId: key(),
+    squadKey: key().notNull(),
     record: ready<Player>(),
   },
   (table) => [index().on(table.teamId)],

@@ -1,3 +1,4 @@
+import { squadKey } from "@centrespot/core/rules/squadOrder";
 import { eq, sql } from "drizzle-orm";
 import { isAnyOf } from "../../db/bulk";
 import type { Transaction } from "../../db/connection";
@@ -44,6 +45,7 @@ export async function refreshPlayerCards(
   const cards = stored.map(({ player, team }) => ({
     id: player.id,
     teamId: player.teamId,
+    squadKey: squadKey(player, player.name),
     record: { ...player, team },
   }));
   const terms = stored.flatMap(({ player, aliases, prominence }) =>

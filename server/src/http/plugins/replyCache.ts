@@ -57,7 +57,8 @@ export const replyCache = plugin((app, _options, done) => {
   // Ahead of validation, which a URL with a kept answer has already passed.
   app.addHook("preParsing", (request, reply, _payload, next) => {
     const stored = cache.get(keyOf(request));
-    if (stored) sendStoredReply(reply, stored);
+    // Sent once every waiting request has been read: writes cost less in a batch.
+    if (stored) setImmediate(() => void sendStoredReply(reply, stored));
     else next();
   });
 

@@ -1,9 +1,22 @@
-import type { FastifyPluginAsyncZod } from "fastify-type-provider-zod";
+import type {
+  FastifyPluginAsync,
+  FastifyPluginOptions,
+  FastifyTypeProvider,
+  RawServerDefault,
+} from "fastify";
 import type { z } from "zod";
+import type { Sendable } from "../../content/JsonText";
 import { ErrorReply, HttpError } from "../httpError";
 
-/** Fastify, with each handler's types taken from its route's zod schemas. */
-export type Api = Parameters<FastifyPluginAsyncZod>[0];
+/** Takes each handler's types from its route's zod schemas. */
+export interface RouteTypes extends FastifyTypeProvider {
+  validator: z.output<this["schema"]>;
+  serializer: Sendable<z.output<this["schema"]>>;
+}
+
+export type Api = Parameters<
+  FastifyPluginAsync<FastifyPluginOptions, RawServerDefault, RouteTypes>
+>[0];
 
 /** A route's answer, with the refusals that any route can give. */
 export const replies = <Answer extends z.ZodType>(answer: Answer) => ({

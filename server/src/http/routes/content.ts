@@ -1,8 +1,8 @@
 import type { FastifyInstance } from "fastify";
-import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { openContent } from "../../content/openContent";
 import { shedWhenQueueIsFull } from "../plugins/loadShedding";
 import { replyCache } from "../plugins/replyCache";
+import type { RouteTypes } from "./api";
 import { addHighlightRoutes } from "./highlights";
 import { addLeagueRoutes } from "./leagues";
 import { addMatchRoutes } from "./matches";
@@ -15,7 +15,7 @@ export async function contentRoutes(app: FastifyInstance): Promise<void> {
   await app.register(replyCache);
   app.addHook("preHandler", shedWhenQueueIsFull);
 
-  const api = app.withTypeProvider<ZodTypeProvider>();
+  const api = app.withTypeProvider<RouteTypes>();
   const content = openContent(app.db);
   addTeamRoutes(api, content);
   addLeagueRoutes(api, content);
