@@ -5,7 +5,7 @@ import dayjs from "dayjs";
 type Moment = string | number;
 type Schedule = Pick<Match, "kickoff" | "date">;
 
-export const TIME_TBC = "Time TBC";
+const TIME_TBC = "Time TBC";
 
 export function calendarDay(moment: Moment): string {
   return dayjs(moment).format("YYYY-MM-DD");

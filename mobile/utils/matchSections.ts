@@ -4,7 +4,7 @@ import { groupBy, type Section } from "./sections";
 import { dotted } from "./words";
 
 /** The match's day on the device's calendar. */
-export function dayOf({ kickoff, date }: Match): string | null {
+function dayOf({ kickoff, date }: Match): string | null {
   return kickoff ? calendarDay(kickoff) : date;
 }
 

@@ -1,6 +1,6 @@
 import type { Match } from "@centrespot/core/records/match";
 import { formatDay, formatSchedule } from "./dates";
-import { dotted, spoken } from "./words";
+import { spoken } from "./words";
 
 /** An abandoned match may keep the score that it stopped at, which is not shown as a result. */
 export function showsScore(match: Match): boolean {
@@ -35,13 +35,22 @@ export function whenPlayed(match: Match): string | null {
     : playedOn(match);
 }
 
+/** The two lines beside a card's teams: when it is, and then its caption or how it ended. */
+export function cardLines(match: Match, caption?: string) {
+  const finished = match.status === "finished";
+  return {
+    when: finished ? playedOn(match) : formatSchedule(match),
+    footing:
+      finished && (match.awarded || !caption) ? finalStatus(match) : caption,
+  };
+}
+
+/** Reads as the results do on the radio: "Alder 1, Birch 0". */
 export function describeMatch(match: Match, caption?: string): string {
-  const score = showsScore(match)
-    ? `${match.homeScore}-${match.awayScore}`
-    : "vs";
-  return spoken(
-    `${match.homeTeam.name} ${score} ${match.awayTeam.name}`,
-    statusBadge(match) ?? whenPlayed(match),
-    dotted(caption, match.note),
-  );
+  const { when, footing } = cardLines(match, caption);
+  const sides = (["home", "away"] as const).map((side) => {
+    const { name } = match[`${side}Team`];
+    return showsScore(match) ? `${name} ${match[`${side}Score`]}` : name;
+  });
+  return spoken(...sides, statusBadge(match) ?? when, footing, match.note);
 }

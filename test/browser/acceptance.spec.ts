@@ -146,7 +146,7 @@ test("Standings: ordered by points then goal difference, with each team's record
   );
 
   await phone.open(SCREENS.Leagues, cast);
-  await phone.button(`La Liga ${cast.season.label}, Spain`).click();
+  await phone.button(`La Liga, Spain, ${cast.season.label}`).click();
 
   await expect(phone.tableRows).toHaveCount(20);
   await expectLines(phone.tableRows, ranked.map(tableLine));

@@ -63,7 +63,7 @@ test("a later stage stays out of the table, and Results lists it by name, with n
 
   await phone.tab("Results").click();
   await expectList(
-    phone.heading(/^(Final|Matchday)/).or(phone.button(/\d-\d/)),
+    phone.heading(/^(Final|Matchday)/).or(phone.button(/^\w+ \d, /)),
     [
       "Final",
       "Otter 2 Heron 1 Sat 4 Sep 2021 Full time After extra time",
@@ -85,7 +85,7 @@ test("a match with only a score shows its note, and each section as not availabl
 }) => {
   await openSeason({ "matches.csv": RESULTS });
   await phone.tab("Results").click();
-  await phone.button(/^Otter 2-1 Heron/).click();
+  await phone.button(/^Otter 2, Heron 1/).click();
 
   await expect(phone.button("River League 2021/22 · Final")).toBeVisible();
   await expect(phone.text("After extra time")).toBeVisible();
@@ -109,14 +109,17 @@ test("Fixtures shows times in the device's zone, plain days as given, and postpo
   });
   await phone.tab("Fixtures").click();
 
-  await expectList(phone.heading(/ Aug |^To be/).or(phone.button(/ vs /)), [
-    "Sun 15 Aug 2021",
-    "Otter Pike Sun 15 Aug 2021 · 02:00 Matchday 2",
-    "Sat 21 Aug 2021",
-    "Pike Heron Sat 21 Aug 2021 · Time TBC Matchday 3",
-    "To be arranged",
-    "Heron Otter Postponed Matchday 1 Flooded pitch",
-  ]);
+  await expectList(
+    phone.heading(/ Aug |^To be/).or(phone.button(/, Matchday \d/)),
+    [
+      "Sun 15 Aug 2021",
+      "Otter Pike Sun 15 Aug 2021 · 02:00 Matchday 2",
+      "Sat 21 Aug 2021",
+      "Pike Heron Sat 21 Aug 2021 · Time TBC Matchday 3",
+      "To be arranged",
+      "Heron Otter Postponed Matchday 1 Flooded pitch",
+    ],
+  );
 });
 
 test("a live score follows the imports while it is on screen", async ({
@@ -130,7 +133,7 @@ test("a live score follows the imports while it is on screen", async ({
       matchday,home,away,status,home_score,away_score
       1,Heron,Otter,${status},${home},${away}`,
   });
-  const card = phone.button(/^Heron \d-\d Otter/);
+  const card = phone.button(/^Heron \d, Otter/);
   await page.clock.install();
   await openSeason(report("live", 0, 0));
   await phone.tab("Fixtures").click();

@@ -44,14 +44,14 @@ test("a chart opens its teams, its form's matches and its meetings", async ({
   );
   await phone.open(SCREENS.Chart, cast);
 
-  const crest = phone.button("Barcelona, team page");
+  const crest = phone.button(/^Barcelona, .+, team page$/);
   await expectLink(phone, crest, SCREENS.Team, `/team/${barcelona.teamId}`);
 
   const formMark = phone.formMarks.first();
   const [{ matchId }] = madrid.formMatches;
   await expectLink(phone, formMark, SCREENS.Match, `/match/${matchId}`);
 
-  const lastMeeting = phone.button(matchName(meeting)).first();
+  const lastMeeting = phone.section("Head-to-head").getByRole("button").first();
   await expectLink(phone, lastMeeting, SCREENS.Match, `/match/${meeting.id}`);
 });
 
@@ -68,10 +68,10 @@ test("a match opens its players, its season and its comparison", async ({
   cast,
 }) => {
   const { match } = cast;
-  const [{ playerId, playerName }] = match.lineups;
+  const [{ playerId, playerName, shirt }] = match.lineups;
   await phone.open(SCREENS.Match, cast);
 
-  const starter = phone.button(startingWith(`${playerName}, number`));
+  const starter = phone.button(startingWith(`#${shirt}, ${playerName},`));
   await expectLink(phone, starter, SCREENS.Player, `/player/${playerId}`);
 
   const round = phone.button(startingWith(match.season.leagueName));

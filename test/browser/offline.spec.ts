@@ -23,7 +23,7 @@ test("lists seen before are readable after a relaunch offline", async ({
   const rows = await api(`/seasons/${cast.season.id}/standings`);
   async function readTable() {
     await phone.tab("Leagues").click();
-    await phone.button(`La Liga ${cast.season.label}, Spain`).click();
+    await phone.button(`La Liga, Spain, ${cast.season.label}`).click();
     await expectLines(phone.tableRows, rows.map(tableLine));
     await phone.back();
   }

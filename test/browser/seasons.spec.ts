@@ -41,11 +41,11 @@ test("the table goes back to any matchday", async ({ phone, api, cast }) => {
 test("zones mark their rows and have a legend, in the full table only", async ({
   phone,
 }) => {
-  await expect(phone.tableRows.nth(3)).toHaveAccessibleName(
+  await expect(phone.tableButtons.nth(3)).toHaveAccessibleName(
     /Champions League$/,
   );
-  await expect(phone.tableRows.nth(16)).toHaveAccessibleName(/points?$/);
-  await expect(phone.tableRows.nth(17)).toHaveAccessibleName(/Relegation$/);
+  await expect(phone.tableButtons.nth(16)).toHaveAccessibleName(/points?$/);
+  await expect(phone.tableButtons.nth(17)).toHaveAccessibleName(/Relegation$/);
   const legend = phone.text(/^(\w+ League|Relegation)$/).locator("..");
   await expectLines(legend, [
     "1–4 Champions League",
@@ -55,7 +55,7 @@ test("zones mark their rows and have a legend, in the full table only", async ({
   ]);
 
   await phone.option("Home").click();
-  await expect(phone.tableRows.first()).toHaveAccessibleName(/points$/);
+  await expect(phone.tableButtons.first()).toHaveAccessibleName(/points$/);
   await expect(legend).toHaveCount(0);
 });
 

@@ -48,7 +48,7 @@ test("Compare on a team's page puts it in the left slot", async ({
   await phone.button("Compare").click();
 
   await expect(phone.button("Left: Real Madrid, Spain")).toBeVisible();
-  await expect(phone.button("Right: pick a team")).toBeVisible();
+  await expect(phone.button("Pick a team, Right")).toBeVisible();
 });
 
 test("with no team followed, VS suggests matches to compare", async ({
@@ -87,12 +87,12 @@ test.describe("on the launch after following a team", () => {
   test("one tap fills a slot, from where it can be unfollowed", async ({
     phone,
   }) => {
-    await phone.button("Pick Real Madrid").click();
+    await phone.button("Pick Real Madrid, RMA").click();
     await phone.button("Left: Real Madrid, Spain").click();
     await phone.button("Following").click();
     await phone.back();
 
     await expect(phone.heading("Coming up")).toBeVisible();
-    await expect(phone.button("Pick Real Madrid")).toBeHidden();
+    await expect(phone.button("Pick Real Madrid, RMA")).toBeHidden();
   });
 });

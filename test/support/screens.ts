@@ -16,7 +16,7 @@ export const SCREENS = {
   Highlights: { link: () => "/highlights", content: /^Play /, hasBanner: true },
   Leagues: {
     link: () => "/leagues",
-    content: /^La Liga .*, Spain$/,
+    content: /^La Liga, Spain, /,
     hasBanner: true,
   },
   Players: {
@@ -33,10 +33,10 @@ export const SCREENS = {
   Results: {
     link: seasonLink,
     segment: "Results",
-    content: / \d+-\d+ .* \d\d:\d\d$/,
+    content: /, Full time$/,
   },
   Fixtures: { link: seasonLink, segment: "Fixtures", content: /, Matchday \d/ },
-  Leaders: { link: seasonLink, segment: "Leaders", content: /^1st, .* goals$/ },
+  Leaders: { link: seasonLink, segment: "Leaders", content: /^#1, .* goals$/ },
   Match: { link: ({ match }) => `/match/${match.id}`, content: /^Minute \d/ },
   Team: {
     link: ({ madrid }) => `/team/${madrid.teamId}`,

@@ -11,6 +11,7 @@ import { useHighlightFeed } from "hooks/Highlights/useHighlightFeed";
 import { useToday } from "hooks/useToday";
 import { dayHeading } from "utils/dates";
 import { links, open } from "utils/links";
+import { creditLine } from "utils/words";
 
 export default function HighlightsRoute() {
   const { cache, queries } = useRuntime();
@@ -40,6 +41,7 @@ export default function HighlightsRoute() {
           <GroupedList
             sections={days.map(([day, items]) => ({
               title: dayHeading(day, today),
+              note: creditLine(items),
               items,
             }))}
             renderItem={(highlight) => (

@@ -7,15 +7,25 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "styles/layout";
 import { useSurfaces } from "styles/surfaces";
 import { links, open } from "utils/links";
-import { describeMatch, playedOn } from "utils/matchWords";
-import { dotted } from "utils/words";
+import { playedOn } from "utils/matchWords";
+import { dotted, spoken } from "utils/words";
 
 /** One line of a head-to-head record, with the home side on the left. */
 export function Meeting({ match }: { match: MatchInSeason }) {
   const { homeTeam, awayTeam, season } = match;
+  const occasion = dotted(
+    playedOn(match) ?? season.label,
+    season.leagueName,
+    match.stage,
+    match.awarded && "Awarded",
+  );
   return (
     <Touchable
-      label={describeMatch(match, season.leagueName)}
+      label={spoken(
+        `${homeTeam.name} vs ${awayTeam.name}`,
+        `${homeTeam.shortName} ${match.homeScore}-${match.awayScore} ${awayTeam.shortName}`,
+        occasion,
+      )}
       onPress={() => open(links.match(match.id))}
       style={[layout.row, useSurfaces().ruleAbove, styles.meeting]}
     >
@@ -33,12 +43,7 @@ export function Meeting({ match }: { match: MatchInSeason }) {
           </Text>
         </View>
         <Text size={12} tone="secondary" align="center">
-          {dotted(
-            playedOn(match) ?? season.label,
-            season.leagueName,
-            match.stage,
-            match.awarded && "Awarded",
-          )}
+          {occasion}
         </Text>
       </View>
       <Crest url={awayTeam.crestUrl} />

@@ -1,5 +1,4 @@
 import type { Highlight } from "@centrespot/core/records/highlight";
-import { Credit } from "components/Footnote";
 import { Frost } from "components/Frost";
 import { Icon } from "components/Icon";
 import { Picture } from "components/Picture";
@@ -32,11 +31,10 @@ export function HighlightCard({ highlight, onPlay }: Props) {
   return (
     <Touchable
       label={spoken(
-        `Play ${title}`,
+        `${obstacle || "Play"} ${duration}`,
+        title,
         fixture,
-        `length ${duration}`,
-        `published ${published}`,
-        obstacle,
+        published,
       )}
       disabled={!online}
       onPress={() => onPlay(highlight)}
@@ -71,7 +69,6 @@ export function HighlightCard({ highlight, onPlay }: Props) {
             {published}
           </Text>
         </View>
-        <Credit sources={[highlight]} />
       </View>
     </Touchable>
   );

@@ -48,10 +48,11 @@ export function EventRow({
       detail={detail}
       label={spoken(
         `Minute ${minute}`,
-        team.name,
         event.playerName,
         detail,
         event.scoreAfter,
+        team.shortName,
+        team.name,
       )}
       onPress={openerOfPlayer(event.playerId)}
       leading={

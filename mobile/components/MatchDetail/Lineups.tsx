@@ -65,11 +65,7 @@ function Group({
           key={index}
           inPanel
           title={playerName}
-          label={spoken(
-            playerName,
-            shirt !== null && `number ${shirt}`,
-            position,
-          )}
+          label={spoken(shirt !== null && `#${shirt}`, playerName, position)}
           leading={
             numbered && (
               <Text weight="semibold" align="right" fitted style={styles.shirt}>

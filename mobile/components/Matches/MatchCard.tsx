@@ -10,12 +10,10 @@ import { StyleSheet, View } from "react-native";
 import { layout } from "styles/layout";
 import { useSurfaces } from "styles/surfaces";
 import { themed } from "styles/themed";
-import { formatSchedule } from "utils/dates";
 import { links, open } from "utils/links";
 import {
+  cardLines,
   describeMatch,
-  finalStatus,
-  playedOn,
   showsScore,
   statusBadge,
 } from "utils/matchWords";
@@ -32,9 +30,7 @@ export function MatchCard({ match, caption, opens }: Props) {
   const styles = useStyles();
   const surfaces = useSurfaces();
   const badge = statusBadge(match);
-  const finished = match.status === "finished";
-  const footing =
-    finished && (match.awarded || !caption) ? finalStatus(match) : caption;
+  const { when, footing } = cardLines(match, caption);
   const opensMatch = opens ? opens === "match" : showsScore(match);
   const link = opensMatch
     ? links.match(match.id)
@@ -56,7 +52,7 @@ export function MatchCard({ match, caption, opens }: Props) {
             <Badge text={badge} tone="alert" />
           ) : (
             <Text size={12} weight="medium" align="center">
-              {finished ? playedOn(match) : formatSchedule(match)}
+              {when}
             </Text>
           )}
           {!!footing && (

@@ -6,7 +6,7 @@ import { GroupedList } from "components/Screen/GroupedList";
 import { Text } from "components/Text";
 import { StyleSheet } from "react-native";
 import { links, open } from "utils/links";
-import { counted, ordinal, spoken } from "utils/words";
+import { counted, spoken } from "utils/words";
 
 const LISTS = [
   { title: "Top scorers", field: "goals", unit: "goal" },
@@ -37,7 +37,7 @@ export function SeasonLeaders({ leaders }: { leaders: Leaders }) {
           title={player.name}
           detail={team?.name}
           label={spoken(
-            ordinal(rank),
+            `#${rank}`,
             player.name,
             team?.name,
             counted(total, unit),

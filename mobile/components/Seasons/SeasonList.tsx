@@ -5,6 +5,7 @@ import { Row } from "components/Row";
 import { GroupedList } from "components/Screen/GroupedList";
 import { Text } from "components/Text";
 import { links, open } from "utils/links";
+import { spoken } from "utils/words";
 
 export function SeasonList({ leagues }: { leagues: readonly League[] }) {
   const seasons = leagues.flatMap((league) =>
@@ -32,7 +33,7 @@ export function SeasonList({ leagues }: { leagues: readonly League[] }) {
         <Row
           title={league.name}
           detail={league.country}
-          label={`${league.name} ${label}, ${league.country}`}
+          label={spoken(league.name, league.country, label)}
           leading={
             <Crest url={league.logoUrl} size={40} placeholder="trophy" />
           }

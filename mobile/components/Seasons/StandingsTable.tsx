@@ -6,7 +6,7 @@ import { Panel } from "components/Panel";
 import { FormMark } from "components/Teams/FormMarks";
 import { Text } from "components/Text";
 import { Touchable } from "components/Touchable";
-import { SPACE } from "constants/theme";
+import { SPACE, TOUCH_TARGET } from "constants/theme";
 import { useColumn } from "hooks/useColumn";
 import { StyleSheet, View } from "react-native";
 import { useSurfaces } from "styles/surfaces";
@@ -92,47 +92,53 @@ function Line({
     `goal difference ${goalDifference}`,
     counted(row.points, "point"),
     zone?.name,
+    showsForm && `form ${row.form.join(" ")}`,
   );
 
   return (
-    <Touchable
-      label={label}
-      onPress={() => open(links.team(row.teamId))}
-      style={[styles.line, surfaces.ruleAbove]}
-    >
-      <View style={styles.rank}>
-        <ZoneMark text={String(row.position)} zone={zone} zones={zones} />
-      </View>
-      <Crest url={row.team.crestUrl} size={narrow ? 20 : 28} />
-      <Text
-        size={narrow ? 12 : 14}
-        numberOfLines={2}
-        fitted
-        style={styles.name}
-      >
-        {row.team.name}
-        {row.adjustment !== 0 && " *"}
-      </Text>
-      {showsForm ? (
-        <View style={[styles.form, styles.marks]}>
-          {row.form.map((outcome, index) => (
-            <FormMark key={index} outcome={outcome} small />
-          ))}
+    <View style={surfaces.ruleAbove}>
+      <View aria-hidden style={[styles.line, styles.cells]}>
+        <View style={styles.rank}>
+          <ZoneMark text={String(row.position)} zone={zone} zones={zones} />
         </View>
-      ) : (
-        TALLIES.map(({ field }) => (
-          <Text key={field} size={14} fitted style={styles.tally}>
-            {row[field]}
-          </Text>
-        ))
-      )}
-      <Text size={14} fitted style={styles.total}>
-        {goalDifference}
-      </Text>
-      <Text size={14} weight="bold" fitted style={styles.total}>
-        {row.points}
-      </Text>
-    </Touchable>
+        <Crest url={row.team.crestUrl} size={narrow ? 20 : 28} />
+        <Text
+          size={narrow ? 12 : 14}
+          numberOfLines={2}
+          fitted
+          style={styles.name}
+        >
+          {row.team.name}
+          {row.adjustment !== 0 && " *"}
+        </Text>
+        {showsForm ? (
+          <View style={[styles.form, styles.marks]}>
+            {row.form.map((outcome, index) => (
+              <FormMark key={index} outcome={outcome} small />
+            ))}
+          </View>
+        ) : (
+          TALLIES.map(({ field }) => (
+            <Text key={field} size={14} fitted style={styles.tally}>
+              {row[field]}
+            </Text>
+          ))
+        )}
+        <Text size={14} fitted style={styles.total}>
+          {goalDifference}
+        </Text>
+        <Text size={14} weight="bold" fitted style={styles.total}>
+          {row.points}
+        </Text>
+      </View>
+      {/* The cells mean nothing without their headings, so a control over them says the row in words. */}
+      <Touchable
+        label={label}
+        onPress={() => open(links.team(row.teamId))}
+        style={StyleSheet.absoluteFill}
+        pressedStyle={[surfaces.page, styles.veil]}
+      />
+    </View>
   );
 }
 
@@ -143,6 +149,8 @@ const styles = StyleSheet.create({
     paddingLeft: 6,
     paddingRight: 10,
   },
+  cells: { minHeight: TOUCH_TARGET },
+  veil: { opacity: 0.45 },
   headings: { paddingVertical: SPACE.inner },
   rank: { width: 22, marginRight: 6, textAlign: "center" },
   name: { flex: 1, paddingLeft: 6 },

@@ -13,12 +13,7 @@ export function Squad({ players }: { players: readonly Player[] }) {
       key={id}
       title={name}
       detail={dotted(position, nationality)}
-      label={spoken(
-        name,
-        position,
-        nationality,
-        shirt !== null && `number ${shirt}`,
-      )}
+      label={spoken(name, position, nationality, shirt !== null && `#${shirt}`)}
       leading={<Portrait url={photoUrl} />}
       trailing={
         <Text size={18} weight="semibold" tone="secondary">

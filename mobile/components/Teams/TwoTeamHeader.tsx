@@ -32,7 +32,7 @@ export function TwoTeamHeader({ teams }: { teams: Pair<TeamRef> }) {
       {SIDES.map((side) => (
         <Touchable
           key={side}
-          label={`${teams[side].name}, team page`}
+          label={`${teams[side].name}, ${teams[side].shortName}, team page`}
           onPress={() => open(links.team(teams[side].id))}
           style={[layout.centred, styles.half]}
         >

@@ -22,7 +22,7 @@ export function FollowedTeams({ teams, onPick }: Props) {
       {teams.map((team) => (
         <Touchable
           key={team.id}
-          label={`Pick ${team.name}`}
+          label={`Pick ${team.name}, ${team.shortName}`}
           onPress={() => onPick(team)}
           style={styles.team}
         >

@@ -28,7 +28,7 @@ export function Slot({ side, team, onFind, onClear }: Props) {
         label={
           team
             ? `${SIDE_NAMES[side]}: ${team.name}, ${team.country}`
-            : `${SIDE_NAMES[side]}: pick a team`
+            : `Pick a team, ${SIDE_NAMES[side]}`
         }
         onPress={() => (team ? open(links.team(team.id)) : onFind(side))}
         style={styles.slot}

@@ -3,7 +3,7 @@ import { useRemote } from "hooks/useRemote";
 import { useEffect } from "react";
 import type { Pair } from "utils/pair";
 import { pairRemotes, type Remote } from "utils/remote";
-import { useStore } from "zustand";
+import { useSavedComparison } from "./useSavedComparison";
 
 /** Everything on the chart. A saved comparison falls back on the figures kept with it. */
 export function useComparison(
@@ -11,12 +11,7 @@ export function useComparison(
   seasonIds: Pair<string | undefined>,
 ) {
   const { queries, comparisons } = useRuntime();
-  const saved = useStore(comparisons.rows, (rows) =>
-    rows.find(
-      (row) =>
-        row.leftTeamId === teamIds.left && row.rightTeamId === teamIds.right,
-    ),
-  );
+  const { saved, kept } = useSavedComparison(teamIds);
   const latest = pairRemotes(
     useRemote(queries.teamStats(teamIds.left)),
     useRemote(queries.teamStats(teamIds.right)),
@@ -41,7 +36,6 @@ export function useComparison(
       .catch(console.warn);
   }, [comparisons, savedId, left, right, meetings.data, latest.fetchedAt]);
 
-  const kept = saved?.figures;
   function orKept<Data>(
     remote: Remote<Data>,
     data: Data | undefined,

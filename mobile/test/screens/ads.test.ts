@@ -91,7 +91,7 @@ describe("a banner", () => {
 
   test("is gone during a video", async () => {
     await launch("/highlights");
-    await tap(/^Play Real Betis 2-2/);
+    await tap(/^Play 0:12, Real Betis 2-2/);
     expect(
       screen.queryByLabelText("Advertisement", { includeHiddenElements: true }),
     ).toBeNull();
@@ -119,7 +119,7 @@ describe("a banner", () => {
 
 describe("the interstitial", () => {
   async function visitChartFromVersus() {
-    await tap(/^Barcelona vs Real Madrid/);
+    await tap(/^Barcelona, Real Madrid/);
     await tap("Back");
   }
 
@@ -175,7 +175,7 @@ describe("the interstitial", () => {
 
   test("does not show on the way from the chart to a video", async () => {
     await launch(CHART);
-    await tap(/^Real Madrid 2-1 Barcelona/);
+    await tap(/RMA 2-1 BAR/);
     await tap("Highlights");
     expect(screen).toHavePathname("/highlight/h_3");
     expect(interstitial()).toBeNull();

@@ -143,10 +143,10 @@ describe("head-to-head", () => {
 
   test("lists past meetings newest first, and then the next one", async () => {
     await launch(CHART);
-    expect(labels("button", /\d, La Liga$/)).toEqual([
-      "Real Madrid 2-1 Barcelona, Sat 3 Oct · 20:00, La Liga",
-      "Barcelona 3-2 Real Madrid, Fri 3 Oct 2025 · 20:00, La Liga",
-      "Barcelona vs Real Madrid, Sat 24 Oct · 20:00, La Liga",
+    expect(labels("button", /[,·] La Liga$/)).toEqual([
+      "Real Madrid vs Barcelona, RMA 2-1 BAR, Sat 3 Oct · La Liga",
+      "Barcelona vs Real Madrid, BAR 3-2 RMA, Fri 3 Oct 2025 · La Liga",
+      "Barcelona, Real Madrid, Sat 24 Oct · 20:00, La Liga",
     ]);
   });
 

@@ -96,7 +96,7 @@ describe("an unreadable cache entry", () => {
   ])("a reply that is %s is fetched again", async (_, damaged) => {
     await storage.execAsync(`update replies set value = ${damaged}`);
     await relaunch();
-    expect(button(/^Barcelona vs Real Madrid/)).toBeVisible();
+    expect(button(/^Barcelona, Real Madrid/)).toBeVisible();
 
     await tap(/^Derby/);
     expect(pairedBars()).toHaveLength(8);
@@ -125,7 +125,7 @@ describe("when the device refuses to write", () => {
   });
 
   test("Save says so and keeps the typed name, for a second try", async () => {
-    await tap(/^Atlético Madrid vs Getafe/);
+    await tap(/^Atlético Madrid, Getafe/);
     await saveAs("South Madrid");
     expect(text(WRITE_FAILED)).toBeVisible();
 
@@ -239,14 +239,14 @@ describe("leaving a screen mid-request", () => {
   ])("leaves no trace when the reply %s", async (_, holdUp) => {
     await launch();
     holdUp();
-    await tap(/^Barcelona vs Real Madrid/);
+    await tap(/^Barcelona, Real Madrid/);
     service.recover();
     await tap("Back");
     await wait(12 * SECOND);
     expect(screen).toHavePathname("/");
     expect(text(UNREACHABLE)).toBeNull();
 
-    await tap(/^Barcelona vs Real Madrid/);
+    await tap(/^Barcelona, Real Madrid/);
     expect(pairedBars()).toHaveLength(8);
   });
 });

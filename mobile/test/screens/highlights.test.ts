@@ -25,10 +25,10 @@ import {
 } from "../support/queries";
 import { chooseInSettings } from "../support/steps";
 
-const NEWEST = /^Play Real Betis .+ Barcelona: Best of the action/;
+const NEWEST = /^Play 0:12, Real Betis .+ Barcelona: Best of the action/;
 
 const cards = () => labels("button", /^Play /);
-const titles = () => cards().map((card) => /^Play (.+?),/.exec(card)[1]);
+const titles = () => cards().map((card) => /^Play .+?, (.+?),/.exec(card)[1]);
 
 /** Every title that passes by on the way down, once each. */
 async function scrollDown(screens: number) {
@@ -60,7 +60,7 @@ describe("the list", () => {
 
   test("gives each card its teams, score, duration and publish time", () => {
     expect(cards()[0]).toBe(
-      "Play Real Betis 2-2 Barcelona: Best of the action, Real Betis 2-2 Barcelona, length 0:12, published 10:48",
+      "Play 0:12, Real Betis 2-2 Barcelona: Best of the action, Real Betis 2-2 Barcelona, 10:48",
     );
   });
 

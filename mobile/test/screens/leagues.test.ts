@@ -15,7 +15,7 @@ import { MATCH, SEASON } from "../support/steps";
 const NOT_AVAILABLE = "Not available for this match";
 
 const rankedRows = () => labels("button", /^\d+(st|nd|rd|th), /);
-const matchCards = () => labels("button", / (\d-\d|vs) /);
+const matchCards = () => labels("button", /, (Full time|Matchday \d)/);
 const sections = () => headings().slice(1);
 
 const editSeason = (changes) =>
@@ -24,9 +24,9 @@ const editSeason = (changes) =>
 test("Leagues lists each season with its league, the current ones first", async () => {
   await launch("/leagues");
   expect(labels("button", /\d{4}/)).toEqual([
-    "La Liga 2026/27, Spain",
-    "Bundesliga 2026/27, Germany",
-    "La Liga 2025/26, Spain",
+    "La Liga, Spain, 2026/27",
+    "Bundesliga, Germany, 2026/27",
+    "La Liga, Spain, 2025/26",
   ]);
 });
 
@@ -95,21 +95,21 @@ describe("a season's other pages", () => {
     await tap("Results");
     expect(sections().slice(0, 2)).toEqual(["Matchday 6", "Matchday 5"]);
     expect(matchCards().slice(0, 2)).toEqual([
-      "Real Betis 2-2 Barcelona, Sat 10 Oct · 20:00",
-      "Real Madrid 3-0 Getafe, Sat 10 Oct · 20:00",
+      "Real Betis 2, Barcelona 2, Sat 10 Oct, Full time",
+      "Real Madrid 3, Getafe 0, Sat 10 Oct, Full time",
     ]);
   });
 
   test("Fixtures run from live, through local times and Time TBC, to postponed", async () => {
     await tap("Fixtures");
     expect(matchCards()).toEqual([
-      "Atlético Madrid 1-0 Real Betis, Live, Matchday 7",
-      "Barcelona vs Real Madrid, Sat 24 Oct · 20:00, Matchday 8",
-      "Atlético Madrid vs Getafe, Sat 24 Oct · 20:00, Matchday 8",
-      "Real Betis vs Real Sociedad, Sat 24 Oct · 20:00, Matchday 8",
-      "Real Sociedad vs Barcelona, Sat 31 Oct · 20:00, Matchday 9",
-      "Real Madrid vs Atlético Madrid, Sat 31 Oct · Time TBC, Matchday 9",
-      "Real Sociedad vs Atlético Madrid, Postponed, Matchday 6 · Waterlogged pitch",
+      "Atlético Madrid 1, Real Betis 0, Live, Matchday 7",
+      "Barcelona, Real Madrid, Sat 24 Oct · 20:00, Matchday 8",
+      "Atlético Madrid, Getafe, Sat 24 Oct · 20:00, Matchday 8",
+      "Real Betis, Real Sociedad, Sat 24 Oct · 20:00, Matchday 8",
+      "Real Sociedad, Barcelona, Sat 31 Oct · 20:00, Matchday 9",
+      "Real Madrid, Atlético Madrid, Sat 31 Oct · Time TBC, Matchday 9",
+      "Real Sociedad, Atlético Madrid, Postponed, Matchday 6, Waterlogged pitch",
     ]);
     expect(text("Live")).toBeVisible();
     expect(text("Postponed")).toBeVisible();
@@ -118,9 +118,9 @@ describe("a season's other pages", () => {
   test("Leaders rank the scorers and the assists", async () => {
     await tap("Leaders");
     expect(sections()).toEqual(["Top scorers", "Top assists"]);
-    expect(labels("button", /^1st/)).toEqual([
-      "1st, Álvaro Montalbán, Real Madrid, 7 goals",
-      "1st, Hugo Quesada, Real Madrid, 4 assists",
+    expect(labels("button", /^#1,/)).toEqual([
+      "#1, Álvaro Montalbán, Real Madrid, 7 goals",
+      "#1, Hugo Quesada, Real Madrid, 4 assists",
     ]);
   });
 });
@@ -131,7 +131,7 @@ describe("a past match", () => {
       ...match,
       ...changesTo(match),
     }));
-  const lineup = () => labels("button", /, number \d+, /);
+  const lineup = () => labels("button", /^#\d+, /);
 
   test("shows its final and half-time scores", async () => {
     await launch(MATCH);
@@ -142,23 +142,23 @@ describe("a past match", () => {
   test("has a timeline of goals, cards and substitutions, with the running score", async () => {
     await launch(MATCH);
     expect(labels("button", /^Minute /)).toEqual([
-      "Minute 12, Real Madrid, Álvaro Montalbán, Goal · Assist: Hugo Quesada, 1-0",
-      "Minute 45+2, Barcelona, Guillem Ferrándiz, Penalty, 1-1",
-      "Minute 58, Real Madrid, Hugo Quesada, Yellow card",
-      "Minute 64, Real Madrid, Unai Robledo, Substitution · On for Hugo Quesada",
-      "Minute 81, Barcelona, Bruno Olmedo, Own goal, 2-1",
-      "Minute 88, Barcelona, Bruno Olmedo, Red card",
+      "Minute 12, Álvaro Montalbán, Goal · Assist: Hugo Quesada, 1-0, RMA, Real Madrid",
+      "Minute 45+2, Guillem Ferrándiz, Penalty, 1-1, BAR, Barcelona",
+      "Minute 58, Hugo Quesada, Yellow card, RMA, Real Madrid",
+      "Minute 64, Unai Robledo, Substitution · On for Hugo Quesada, RMA, Real Madrid",
+      "Minute 81, Bruno Olmedo, Own goal, 2-1, BAR, Barcelona",
+      "Minute 88, Bruno Olmedo, Red card, BAR, Barcelona",
     ]);
   });
 
   test("lists each side's starters and then its substitutes, with number and position", async () => {
     await launch(MATCH);
     expect(lineup()).toHaveLength(12);
-    expect(lineup()[0]).toBe("Asier Urrutia, number 1, Goalkeeper");
+    expect(lineup()[0]).toBe("#1, Asier Urrutia, Goalkeeper");
 
     await tap("Barcelona");
     expect(text("Substitutes")).toBeVisible();
-    expect(lineup()[11]).toBe("Jaime Escribano, number 14, Midfielder");
+    expect(lineup()[11]).toBe("#14, Jaime Escribano, Midfielder");
   });
 
   test("has its statistics as paired bars", async () => {
@@ -190,7 +190,7 @@ describe("a past match", () => {
       lineups: lineups.filter(({ teamId }) => teamId === "t_bar"),
     }));
     await launch(MATCH);
-    expect(lineup()[0]).toBe("Óscar Ballester, number 1, Goalkeeper");
+    expect(lineup()[0]).toBe("#1, Óscar Ballester, Goalkeeper");
 
     await tap("Real Madrid");
     expect(texts(NOT_AVAILABLE)).toHaveLength(1);
@@ -222,13 +222,13 @@ describe("a live score", () => {
   test("refreshes every 15 seconds while it is on screen", async () => {
     changeLiveMatch({ awayScore: 1 });
     await wait(15 * SECOND);
-    expect(button(/^Atlético Madrid 1-1 Real Betis, Live/)).toBeVisible();
+    expect(button(/^Atlético Madrid 1, Real Betis 1, Live/)).toBeVisible();
     expect(fixtureRequests()).toHaveLength(1);
   });
 
   test.each([
     ["on another page", () => tap("Results")],
-    ["under another screen", () => tap(/^Barcelona vs Real Madrid/)],
+    ["under another screen", () => tap(/^Barcelona, Real Madrid/)],
     ["in the background", leaveApp],
   ])("does not refresh %s", async (_, leave) => {
     await leave();
@@ -241,7 +241,7 @@ describe("a live score", () => {
     await wait(MINUTE);
     changeLiveMatch({ awayScore: 2 });
     await returnToApp();
-    expect(button(/^Atlético Madrid 1-2 Real Betis/)).toBeVisible();
+    expect(button(/^Atlético Madrid 1, Real Betis 2/)).toBeVisible();
   });
 
   test("stops refreshing once the match is over", async () => {

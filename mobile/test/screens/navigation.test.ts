@@ -8,21 +8,21 @@ import { CHART, MATCH, PLAYER, SEASON, TEAM } from "../support/steps";
 
 describe("everything links", () => {
   test.each`
-    link                      | from          | taps                               | to
-    ${"a season in Leagues"}  | ${"/leagues"} | ${[/^La Liga 2026/]}               | ${SEASON}
-    ${"a table row"}          | ${SEASON}     | ${[/^1st, /]}                      | ${TEAM}
-    ${"a result"}             | ${SEASON}     | ${["Results", /^Real Madrid 2-1/]} | ${MATCH}
-    ${"a fixture"}            | ${SEASON}     | ${["Fixtures", /^Barcelona vs/]}   | ${"/compare/t_bar/t_rma"}
-    ${"a top scorer"}         | ${SEASON}     | ${["Leaders", /7 goals$/]}         | ${PLAYER}
-    ${"a past meeting"}       | ${CHART}      | ${[/^Real Madrid 2-1/]}            | ${MATCH}
-    ${"a form mark"}          | ${CHART}      | ${[/^Won 2-1 at home/]}            | ${MATCH}
-    ${"a crest on the chart"} | ${CHART}      | ${["Real Madrid, team page"]}      | ${TEAM}
-    ${"a match's Highlights"} | ${MATCH}      | ${["Highlights"]}                  | ${"/highlight/h_3"}
-    ${"a match's Compare"}    | ${MATCH}      | ${["Compare"]}                     | ${CHART}
-    ${"a match's season"}     | ${MATCH}      | ${[/Matchday 5$/]}                 | ${SEASON}
-    ${"a lineup name"}        | ${MATCH}      | ${[/, number 9, /]}                | ${PLAYER}
-    ${"a squad member"}       | ${TEAM}       | ${[/^Álvaro Montalbán/]}           | ${PLAYER}
-    ${"a player's team"}      | ${PLAYER}     | ${[/Current team$/]}               | ${TEAM}
+    link                      | from          | taps                                  | to
+    ${"a season in Leagues"}  | ${"/leagues"} | ${[/^La Liga, Spain, 2026/]}          | ${SEASON}
+    ${"a table row"}          | ${SEASON}     | ${[/^1st, /]}                         | ${TEAM}
+    ${"a result"}             | ${SEASON}     | ${["Results", /^Real Madrid 2, Bar/]} | ${MATCH}
+    ${"a fixture"}            | ${SEASON}     | ${["Fixtures", /^Barcelona, Real/]}   | ${"/compare/t_bar/t_rma"}
+    ${"a top scorer"}         | ${SEASON}     | ${["Leaders", /7 goals$/]}            | ${PLAYER}
+    ${"a past meeting"}       | ${CHART}      | ${[/RMA 2-1 BAR/]}                    | ${MATCH}
+    ${"a form mark"}          | ${CHART}      | ${[/^Won 2-1 at home/]}               | ${MATCH}
+    ${"a crest on the chart"} | ${CHART}      | ${["Real Madrid, RMA, team page"]}    | ${TEAM}
+    ${"a match's Highlights"} | ${MATCH}      | ${["Highlights"]}                     | ${"/highlight/h_3"}
+    ${"a match's Compare"}    | ${MATCH}      | ${["Compare"]}                        | ${CHART}
+    ${"a match's season"}     | ${MATCH}      | ${[/Matchday 5$/]}                    | ${SEASON}
+    ${"a lineup name"}        | ${MATCH}      | ${[/^#9, /]}                          | ${PLAYER}
+    ${"a squad member"}       | ${TEAM}       | ${[/^Álvaro Montalbán/]}              | ${PLAYER}
+    ${"a player's team"}      | ${PLAYER}     | ${[/Current team$/]}                  | ${TEAM}
   `("$link opens $to, and Back returns", async ({ from, taps, to }) => {
     await launch(from);
     for (const name of taps) await tap(name);
@@ -47,7 +47,7 @@ describe("everything links", () => {
 
     service.mode = "slow";
     service.takeRequests();
-    await tap(/^La Liga 2026/);
+    await tap(/^La Liga, Spain, 2026/);
     expect(button(/^1st, Real Madrid/)).toBeVisible();
     expect(skeletons()).toHaveLength(0);
     expect(service.takeRequests()).toHaveLength(2);

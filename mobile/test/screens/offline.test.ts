@@ -49,7 +49,7 @@ describe("the connection", () => {
 describe("a list", () => {
   test.each([
     ["/leagues", /^Bundesliga/],
-    ["/highlights", /^Play Real Betis 2-2/],
+    ["/highlights", /0:12, Real Betis 2-2/],
     [SEASON, /^1st, Real Madrid/],
   ])("at %s is readable for 24 hours, across a relaunch", async (link, row) => {
     await launch(link);
@@ -134,7 +134,7 @@ describe("play", () => {
   test("is disabled on a card, with the reason", async () => {
     await launch("/highlights");
     await goOffline();
-    const card = button(/^Play Real Betis 2-2/);
+    const card = button(/0:12, Real Betis 2-2/);
     expect(card).toBeDisabled();
     expect(card).toHaveTextContent(/Connect to play/);
   });

@@ -19,22 +19,22 @@ describe("a team's page", () => {
   test("shows its position, form and squad", () => {
     expect(labelled("Position: 1st")).toBeVisible();
     expect(labels("button", /^(Won|Drew|Lost) /)).toHaveLength(5);
-    expect(labels("button", /number \d+$/)).toHaveLength(12);
+    expect(labels("button", /#\d+$/)).toHaveLength(12);
   });
 
   test("lists its next matches, and then its recent ones from the latest", () => {
     expect(labels("button", /, La Liga$/).slice(0, 4)).toEqual([
-      "Barcelona vs Real Madrid, Sat 24 Oct · 20:00, La Liga",
-      "Real Madrid vs Atlético Madrid, Sat 31 Oct · Time TBC, La Liga",
-      "Real Madrid 3-0 Getafe, Sat 10 Oct · 20:00, La Liga",
-      "Real Madrid 2-1 Barcelona, Sat 3 Oct · 20:00, La Liga",
+      "Barcelona, Real Madrid, Sat 24 Oct · 20:00, La Liga",
+      "Real Madrid, Atlético Madrid, Sat 31 Oct · Time TBC, La Liga",
+      "Real Madrid 3, Getafe 0, Sat 10 Oct, La Liga",
+      "Real Madrid 2, Barcelona 1, Sat 3 Oct, La Liga",
     ]);
   });
 
   test("puts the team in the Left slot on Compare", async () => {
     await tap("Compare");
     expect(button("Left: Real Madrid, Spain")).toBeVisible();
-    expect(button("Right: pick a team")).toBeVisible();
+    expect(button("Pick a team, Right")).toBeVisible();
   });
 });
 
@@ -57,14 +57,14 @@ describe("following", () => {
     await relaunch();
     expect(suggestions()).toHaveLength(1);
 
-    await tap(/^Barcelona vs Real Madrid/);
+    await tap(/^Barcelona, Real Madrid/);
     expect(screen).toHavePathname("/compare/t_bar/t_rma");
   });
 
   test("a followed team fills a slot in one tap", async () => {
     await followRealMadrid();
     await tap("Back");
-    await tap("Pick Real Madrid");
+    await tap("Pick Real Madrid, RMA");
     expect(button("Left: Real Madrid, Spain")).toBeVisible();
   });
 
@@ -72,7 +72,7 @@ describe("following", () => {
     await followRealMadrid();
     await tap("Following");
     await relaunch();
-    expect(button("Pick Real Madrid")).toBeNull();
+    expect(button("Pick Real Madrid, RMA")).toBeNull();
     expect(heading("Coming up")).toBeVisible();
   });
 

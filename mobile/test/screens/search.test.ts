@@ -70,7 +70,7 @@ describe("picking two teams", () => {
   test("a chosen result fills its slot, and the results close", async () => {
     await pickTeam("Right", "Barcelona");
     expect(button("Right: Barcelona, Spain")).toBeVisible();
-    expect(button("Left: pick a team")).toBeVisible();
+    expect(button("Pick a team, Left")).toBeVisible();
     expect(teamsFound()).toEqual([]);
   });
 

@@ -203,7 +203,7 @@ describe("Clear history", () => {
     expect(pairedBars()).toEqual([]);
 
     await tap("Back");
-    expect(button(/^Barcelona vs Real Madrid/)).toBeVisible();
+    expect(button(/^Barcelona, Real Madrid/)).toBeVisible();
   });
 
   test("keeps onboarding, consent, the ad timer and preferences", async () => {
@@ -223,6 +223,6 @@ describe("Clear history", () => {
     await tap("Follow");
     await tap("Back");
     await clearHistory();
-    expect(button("Pick Real Madrid")).toBeVisible();
+    expect(button("Pick Real Madrid, RMA")).toBeVisible();
   });
 });

@@ -25,14 +25,14 @@ const isLoading = () => screen.queryAllByLabelText("Loading").length > 0;
 
 describe.each`
   name                   | link             | page          | requests | content
-  ${"VS"}                | ${"/"}           | ${null}       | ${1}     | ${/^Barcelona vs/}
+  ${"VS"}                | ${"/"}           | ${null}       | ${1}     | ${/^Barcelona, Real/}
   ${"Comparison"}        | ${CHART}         | ${null}       | ${4}     | ${/^Points per game/}
-  ${"Highlights"}        | ${"/highlights"} | ${null}       | ${1}     | ${/published 10:48/}
+  ${"Highlights"}        | ${"/highlights"} | ${null}       | ${1}     | ${/, 10:48$/}
   ${"Highlight player"}  | ${VIDEO}         | ${null}       | ${1}     | ${"Loading video"}
   ${"Leagues"}           | ${"/leagues"}    | ${null}       | ${1}     | ${/^Bundesliga/}
   ${"Standings"}         | ${SEASON}        | ${null}       | ${2}     | ${/^6th, Getafe/}
-  ${"Results"}           | ${SEASON}        | ${"Results"}  | ${1}     | ${/^Real Madrid 3-0/}
-  ${"Fixtures"}          | ${SEASON}        | ${"Fixtures"} | ${1}     | ${/^Barcelona vs/}
+  ${"Results"}           | ${SEASON}        | ${"Results"}  | ${1}     | ${/^Real Madrid 3, Get/}
+  ${"Fixtures"}          | ${SEASON}        | ${"Fixtures"} | ${1}     | ${/^Barcelona, Real/}
   ${"Leaders"}           | ${SEASON}        | ${"Leaders"}  | ${1}     | ${/7 goals$/}
   ${"Match"}             | ${MATCH}         | ${null}       | ${1}     | ${/^Minute 12/}
   ${"Team"}              | ${TEAM}          | ${null}       | ${3}     | ${"Position: 1st"}

@@ -65,7 +65,7 @@ export async function launch(link = "/", changes: Partial<Services> = {}) {
 }
 
 /** Ends the app as a phone does, with no last word: only what is already stored remains. */
-export async function quit() {
+async function quit() {
   const file = storage.file();
   await screen.unmountAsync();
   storage = await openStorage(file);

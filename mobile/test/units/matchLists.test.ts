@@ -88,7 +88,7 @@ describe("fixtures, on a phone in Berlin", () => {
 
   test("a match whose kickoff has passed is not live until the service says so", () => {
     const overdue = match("overdue", { kickoff: "2026-04-05T13:00:00Z" });
-    expect(describeMatch(overdue)).toBe("Alder vs Birch, Sun 5 Apr · 15:00");
+    expect(describeMatch(overdue)).toBe("Alder, Birch, Sun 5 Apr · 15:00");
   });
 });
 
@@ -124,12 +124,14 @@ describe("a match in words", () => {
       note: "Abandoned in minute 22",
     });
     expect(describeMatch(abandoned)).toBe(
-      "Alder vs Birch, Postponed, Abandoned in minute 22",
+      "Alder, Birch, Postponed, Abandoned in minute 22",
     );
   });
 
   test("a finished one with no known time has none to confirm", () => {
     const finished = match("finished", { ...oneNil, status: "finished" });
-    expect(describeMatch(finished)).toBe("Alder 1-0 Birch, Sat 4 Apr");
+    expect(describeMatch(finished)).toBe(
+      "Alder 1, Birch 0, Sat 4 Apr, Full time",
+    );
   });
 });

@@ -4,7 +4,6 @@ import type { Cast } from "../../support/cast";
 import { Phone } from "../../support/Phone";
 import type { Screen } from "../../support/screens";
 import { finishDeviceWrites } from "./deviceWrites";
-import { startingWith } from "./wording";
 
 /** The phone with the dev build on it, which shows sample ads. */
 export class TestPhone extends Phone {
@@ -15,13 +14,14 @@ export class TestPhone extends Phone {
   });
   readonly offlineBanner = this.text("Offline – showing saved data");
   readonly formMarks = this.button(/^(Won|Drew|Lost) /);
-  readonly tableRows = this.button(/, goal difference /);
+  readonly tableButtons = this.button(/, goal difference /);
+  readonly tableRows = this.tableButtons.locator("..");
   readonly pairedBars = this.figure(
     /^[^:]+: [^,]+ [\d.%]+, [^,]+ [\d.%]+(, .+ better)?$/,
   );
 
   highlightCard({ title, homeTeam }: Highlight) {
-    return this.button(startingWith(`Play ${title}, ${homeTeam} `));
+    return this.page.getByRole("button", { name: `, ${title}, ${homeTeam} ` });
   }
 
   /** Declines tracking where the screen's banner asks. */

@@ -46,8 +46,11 @@ export const formTableLine = (row: StandingRow) => rowLine(row, row.form);
 export const startingWith = (text: string) =>
   new RegExp(`^${text.replace(/[.*+?^${}()|[\]\\]/g, "\\$&")}`);
 
-/** The name of a match's card or row. */
+/** The name of a match's card. */
 export function matchName({ homeTeam, awayTeam, homeScore, awayScore }: Match) {
-  const score = homeScore === null ? "vs" : `${homeScore}-${awayScore}`;
-  return startingWith(`${homeTeam.name} ${score} ${awayTeam.name},`);
+  const side = ({ name }, score) =>
+    score === null ? name : `${name} ${score}`;
+  return startingWith(
+    `${side(homeTeam, homeScore)}, ${side(awayTeam, awayScore)},`,
+  );
 }
