@@ -1,4 +1,5 @@
 import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { BehindSheets } from "components/BehindSheets";
 import { ToastHost } from "components/ToastHost";
 import { usePalette, useScheme } from "contexts/SchemeContext";
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from "expo-router";
@@ -22,19 +23,21 @@ export default function RootLayout() {
       }}
     >
       <BottomSheetModalProvider>
-        <Stack
-          screenOptions={{
-            headerShown: false,
-            orientation: "portrait_up",
-            animation,
-          }}
-        >
-          <Stack.Screen name="(tabs)" />
-          <Stack.Screen
-            name="highlight/[id]"
-            options={{ orientation: "default" }}
-          />
-        </Stack>
+        <BehindSheets>
+          <Stack
+            screenOptions={{
+              headerShown: false,
+              orientation: "portrait_up",
+              animation,
+            }}
+          >
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen
+              name="highlight/[id]"
+              options={{ orientation: "default" }}
+            />
+          </Stack>
+        </BehindSheets>
       </BottomSheetModalProvider>
       <ToastHost />
     </ThemeProvider>

@@ -17,6 +17,7 @@ import {
 import { Keyboard, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { themed } from "styles/themed";
+import { useCoverScreens } from "./BehindSheets";
 import { Frost } from "./Frost";
 import { IconButton } from "./IconButton";
 import { TitleBar } from "./TitleBar";
@@ -36,6 +37,7 @@ export function Sheet({ title, onClosed, children }: Props) {
   const close = () => sheet?.dismiss();
 
   useBackButton(close);
+  useCoverScreens();
   useEffect(() => {
     Keyboard.dismiss();
     sheet?.present();

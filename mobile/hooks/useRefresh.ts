@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { refreshAll, type Remote } from "utils/remote";
 import { useOnline } from "./useOnline";
 
@@ -6,9 +6,14 @@ import { useOnline } from "./useOnline";
 export function useRefresh(remotes: readonly Remote<unknown>[]) {
   const online = useOnline();
   const [asked, setAsked] = useState(false);
+  // Through a ref, or each reply would make a new handler and redraw the list that holds it.
+  const latest = useRef(remotes);
+  useEffect(() => {
+    latest.current = remotes;
+  });
   const onRefresh = () => {
     setAsked(true);
-    void refreshAll(remotes).finally(() => setAsked(false));
+    void refreshAll(latest.current).finally(() => setAsked(false));
   };
   // Offline, the request waits for a connection, and the spinner should not.
   return { refreshing: asked && online, onRefresh };

@@ -13,14 +13,22 @@ export function createApiClient(
   baseURL: string,
   adapter?: AxiosAdapter,
 ): ApiClient {
-  const client = create({ baseURL, adapter, timeout: REQUEST_TIMEOUT_MS });
+  const client = create({ baseURL, adapter });
 
   return async <Reply>(
     url: string,
     params: QueryParams,
     signal: AbortSignal,
   ) => {
-    const { data } = await client.get<Reply>(url, { params, signal });
+    // Not axios's timeout: on iOS that counts only silence, so a trickle would never end.
+    const request = new AbortController();
+    const abort = () => request.abort();
+    const deadline = setTimeout(abort, REQUEST_TIMEOUT_MS);
+    signal.addEventListener("abort", abort);
+
+    const { data } = await client
+      .get<Reply>(url, { params, signal: request.signal })
+      .finally(() => clearTimeout(deadline));
     // A Wi-Fi login page answers 200 too, and axios hands it over as text.
     if (typeof data !== "object" || data === null)
       throw new Error("The reply is not JSON");

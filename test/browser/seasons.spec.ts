@@ -1,5 +1,6 @@
 import { expect } from "@playwright/test";
 import { SCREENS } from "../support/screens";
+import { findScroller } from "../support/scrolling";
 import { expectLines, expectList } from "./support/expectations";
 import { test } from "./support/fixtures";
 import { formTableLine, tableLine } from "./support/wording";
@@ -75,4 +76,21 @@ test("Leaders lists the top scorers and assists, and opens a player", async ({
   const { player } = assists.at(-1);
   await phone.button(RegExp(`${player.name}, .* assists?$`)).click();
   await expect(phone.heading(player.name)).toBeVisible();
+});
+
+test("a season's page keeps its place while another is on show", async ({
+  page,
+  phone,
+  cast,
+}) => {
+  await phone.open(SCREENS.Results, cast);
+  const list = await findScroller(page);
+  await list.evaluate((element) => (element.scrollTop = 600));
+
+  await phone.tab("Standings").click();
+  await expect(phone.contentOf(SCREENS.Results)).toBeHidden();
+  await phone.tab("Results").click();
+
+  await expect(phone.contentOf(SCREENS.Results)).toBeVisible();
+  expect(await list.evaluate(({ scrollTop }) => scrollTop)).toBe(600);
 });

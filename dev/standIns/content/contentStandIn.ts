@@ -20,15 +20,9 @@ export interface ContentStandIn {
 const SLOW_REPLY_MS = 12_000;
 
 /** Waits as a slow network would, unless the caller gives up first. */
-function linger(config: InternalAxiosRequestConfig): Promise<void> {
-  const { signal, timeout } = config;
-  const wait = Math.min(timeout || SLOW_REPLY_MS, SLOW_REPLY_MS);
+function linger({ signal }: InternalAxiosRequestConfig): Promise<void> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => {
-      if (wait === SLOW_REPLY_MS) return resolve();
-      const message = `timeout of ${timeout}ms exceeded`;
-      reject(new AxiosError(message, AxiosError.ECONNABORTED, config));
-    }, wait);
+    const timer = setTimeout(resolve, SLOW_REPLY_MS);
     signal?.addEventListener?.("abort", () => {
       clearTimeout(timer);
       reject(new CanceledError());

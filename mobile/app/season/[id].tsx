@@ -1,6 +1,7 @@
 import { Credit } from "components/Footnote";
 import { Loaded } from "components/Loaded";
 import { DetailScreen } from "components/Screen/DetailScreen";
+import { KeptPage } from "components/Screen/KeptPage";
 import { Page } from "components/Screen/Page";
 import { SeasonLeaders } from "components/Seasons/SeasonLeaders";
 import { Fixtures, Results } from "components/Seasons/SeasonMatches";
@@ -13,6 +14,7 @@ import { useSeason, type SeasonPage } from "hooks/Seasons/useSeason";
 import { useColumn } from "hooks/useColumn";
 import { useState } from "react";
 import { View } from "react-native";
+import { layout } from "styles/layout";
 import { useSurfaces } from "styles/surfaces";
 
 const PAGES = [
@@ -73,26 +75,28 @@ export default function SeasonRoute() {
         />
       </View>
       <Loaded remote={season} skeleton={rowsSkeleton}>
-        {(detail) =>
-          ({
-            standings: <Standings season={detail} table={table} />,
-            results: (
+        {(detail) => (
+          <View style={layout.fill}>
+            <KeptPage shown={page === "standings"}>
+              <Standings season={detail} table={table} />
+            </KeptPage>
+            <KeptPage shown={page === "results"}>
               <Loaded remote={pages.results} skeleton={matchesSkeleton}>
                 {(matches) => <Results matches={matches} />}
               </Loaded>
-            ),
-            fixtures: (
+            </KeptPage>
+            <KeptPage shown={page === "fixtures"}>
               <Loaded remote={pages.fixtures} skeleton={matchesSkeleton}>
                 {(matches) => <Fixtures matches={matches} />}
               </Loaded>
-            ),
-            leaders: (
+            </KeptPage>
+            <KeptPage shown={page === "leaders"}>
               <Loaded remote={pages.leaders} skeleton={rowsSkeleton}>
                 {(leaders) => <SeasonLeaders leaders={leaders} />}
               </Loaded>
-            ),
-          })[page]
-        }
+            </KeptPage>
+          </View>
+        )}
       </Loaded>
     </DetailScreen>
   );

@@ -30,7 +30,7 @@ export function LastFive({ stats }: { stats: Pair<TeamStats> }) {
               style={[styles.line, side === "right" && surfaces.ruleAbove]}
             >
               <Touchable
-                label={team.name}
+                label={`${team.name}, ${team.shortName}`}
                 onPress={() => open(links.team(team.id))}
                 style={[layout.row, layout.fill]}
               >

@@ -203,7 +203,7 @@ describe("a reply from a newer service", () => {
 describe("a double tap", () => {
   test("on a link opens one screen", async () => {
     await launch("/leagues");
-    await doubleTap(/^La Liga 2026/);
+    await doubleTap(/^La Liga, Spain, 2026/);
     await tap("Back");
     expect(screen).toHavePathname("/leagues");
   });

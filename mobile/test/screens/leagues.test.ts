@@ -54,7 +54,7 @@ describe("Standings", () => {
   test.each([
     ["Home", /^1st, Real Madrid, played 4, .* 10 points$/],
     ["Away", /^1st, Barcelona, played 4, .* 5 points$/],
-    ["Form", /^1st, Real Madrid, played 5, .* 10 points$/],
+    ["Form", /^1st, Real Madrid, played 5, .* 10 points, form W L D W W$/],
   ])("offer a %s table, which has no zones", async (view, leader) => {
     await launch(SEASON);
     await tap(view);

@@ -74,7 +74,7 @@ describe("a list", () => {
     await relaunchOffline("/leagues", HOUR);
     service.edit("/leagues", ([league]) => [{ ...league, name: "Primera" }]);
     await goOnline();
-    expect(button(/^Primera 2026/)).toBeVisible();
+    expect(button(/^Primera, Spain, 2026/)).toBeVisible();
   });
 
   test("does not spin when pulled offline", async () => {

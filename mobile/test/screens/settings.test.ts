@@ -47,6 +47,14 @@ function setStoreLinks(appStore: string, playStore: string) {
 
 beforeEach(() => setStoreLinks(APP_STORE, PLAY_STORE));
 
+test("the sheet hides the screen behind it from a screen reader", async () => {
+  await launch("/leagues");
+  await tap("Settings");
+  expect(heading("Leagues")).toBeNull();
+  await tap("Close");
+  expect(heading("Leagues")).toBeVisible();
+});
+
 test.each(["/", "/highlights", "/leagues", "/players"])(
   "the sheet opens and closes on the tab at %s",
   async (tab) => {

@@ -21,7 +21,7 @@ export async function search(field: string, query: string) {
 
 export async function pickTeam(side: "Left" | "Right", name: string) {
   await search(`${side} team`, name);
-  await tap(new RegExp(`^${name}, `));
+  await tap(new RegExp(`^${name}, \\w+ · `));
 }
 
 async function giveName(action: "Save" | "Rename", name: string) {

@@ -1,7 +1,8 @@
 import libraryMock from "@gorhom/bottom-sheet/mock";
-import { useImperativeHandle, useState } from "react";
+import { Portal, PortalProvider } from "@gorhom/portal";
+import { createElement, useImperativeHandle, useState } from "react";
 
-// The library's own mock is always open, and never reports that it closed.
+// The library's own mock is always open, draws in place, and never reports that it closed.
 function BottomSheetModal({ ref, onDismiss, children }) {
   const [open, setOpen] = useState(false);
   useImperativeHandle(ref, () => ({
@@ -11,7 +12,11 @@ function BottomSheetModal({ ref, onDismiss, children }) {
       onDismiss();
     },
   }));
-  return open && children;
+  return open && createElement(Portal, null, children);
 }
 
-export const bottomSheet = { ...libraryMock, BottomSheetModal };
+export const bottomSheet = {
+  ...libraryMock,
+  BottomSheetModal,
+  BottomSheetModalProvider: PortalProvider,
+};
