@@ -1,4 +1,3 @@
-import { expect } from "@playwright/test";
 import { SCREENS } from "../support/screens";
 import { expectLines } from "./support/expectations";
 import { test } from "./support/fixtures";

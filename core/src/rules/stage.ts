@@ -10,6 +10,7 @@ export interface Round {
 const REGULAR_PHASE = /^((regular|league)( season| phase| stage)?)?$/;
 const NUMBERED_ROUND =
   /^(?:(.+), *)?(?:(?:matchday|round|week) (\d+)|(\d+)\. (?:round|matchday))$/i;
+const STAGE_AND_NUMBER = /^(.+?)(?: round)? - (\d+)$/i;
 
 /** Null for the regular phase, whatever it is called. */
 export function stageNamed(name: string): string | null {
@@ -21,9 +22,12 @@ export function stageKey(stage: string | null = null): string {
   return stage === null ? "" : foldName(stage).replaceAll(" ", "");
 }
 
-/** Reads "Matchday 3", "3. Round" or "Championship, Matchday 1". A round with no number is a stage of its own. */
+/** Reads "Matchday 3", "3. Round", "Championship, Matchday 1" or "Regular Season - 1". A round with no number is a stage of its own. */
 export function parseRound(round: string): Round {
-  const [, stage = "", after, before] = NUMBERED_ROUND.exec(round.trim()) ?? [];
+  const [, stage = "", after, before] =
+    NUMBERED_ROUND.exec(round.trim()) ??
+    STAGE_AND_NUMBER.exec(round.trim()) ??
+    [];
   const matchday = after ?? before;
   return matchday === undefined
     ? { stage: stageNamed(round), matchday: null }

@@ -1,5 +1,5 @@
 import { notificationAsync } from "expo-haptics";
-import { screen, within } from "expo-router/testing-library";
+import { within } from "expo-router/testing-library";
 import { Share } from "react-native";
 import { launch, relaunch, service } from "../support/app";
 import { MINUTE } from "../support/clock";

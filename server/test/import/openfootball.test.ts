@@ -124,3 +124,58 @@ it("names the match and the field that it cannot read", async () => {
   });
   expect(placesOf(problems)).toEqual(["de.1.json 2 team2"]);
 });
+
+it.each([
+  ["19:00 UTC+0", "19:00"],
+  ["20:30 UTC+2", "18:30"],
+  ["12:00 UTC-5", "17:00"],
+  ["20:00 GMT+5:30", "14:30"],
+])("reads the time %s", async (time, utc) => {
+  await desk.publish({ "de.1.json": season("Waldliga 2024/25", { time }) });
+  const [{ kickoff }] = await desk.matches();
+  expect(kickoff).toBe(`2024-08-23T${utc}:00.000Z`);
+});
+
+it("adds a full file's goals, cards, substitutions and lineups to the same match", async () => {
+  const named = (...names) => names.map((name) => ({ name }));
+  await desk.publish({ "de.1.json": season("Waldliga 2024/25", {}) });
+  await desk.publish({
+    "de.1-full.json": season("Germany | Waldliga 2024/25", {
+      round: "Regular Season - 1",
+      goals1: [
+        { name: "Jan VAN ESCH", minute: "45+2", penalty: true },
+        { name: "CJ Reed", minute: "80", owngoal: true },
+      ],
+      goals2: [{ name: "CJ Reed", minute: 90, offset: 1 }],
+      lineup: [
+        {
+          starter: named("Jan VAN ESCH"),
+          bench: named("IVO"),
+          subs: [{ on: "IVO", off: "Jan VAN ESCH", minute: "60" }],
+        },
+        { starter: named("CJ Reed") },
+      ],
+      bookings: [[{ type: "R", name: "IVO", minute: "70" }], []],
+    }),
+  });
+
+  const [{ id }, another] = await desk.matches();
+  expect(another).toBeUndefined();
+  const { events, lineups } = await desk.get(`/matches/${id}`);
+  expect(
+    events.map((one) => [one.type, one.playerName, one.extra, one.scoreAfter]),
+  ).toEqual([
+    ["penalty", "Jan van Esch", 2, "1-0"],
+    ["sub", "Ivo", null, null],
+    ["red", "Ivo", null, null],
+    ["own_goal", "CJ Reed", null, "2-0"],
+    ["goal", "CJ Reed", 1, "2-1"],
+  ]);
+  expect(
+    lineups.map(({ playerName, starter }) => [playerName, starter]),
+  ).toEqual([
+    ["Jan van Esch", true],
+    ["Ivo", false],
+    ["CJ Reed", true],
+  ]);
+});

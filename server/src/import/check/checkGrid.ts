@@ -117,7 +117,7 @@ export function checkGrid(
 ): Sheet | undefined {
   const header = checkHeader(grid, options, problems);
   if (!header) return undefined;
-  const { file, kind, firstRow, leagueHint } = grid;
+  const { file, kind, rowNumbers, leagueHint } = grid;
   const readers = columnReaders(grid, header, options);
   // Copies of one object share its layout. Rows grown a key at a time are several times as large and slow.
   const blank = Object.fromEntries(
@@ -128,7 +128,12 @@ export function checkGrid(
   );
   const rows = grid.cells.flatMap((cells, index) => {
     if (index <= header.rowIndex || !holdsData(cells, header)) return [];
-    const row = { ...blank, file, row: firstRow + index, flawed: false };
+    const row = {
+      ...blank,
+      file,
+      row: rowNumbers?.[index] ?? index + 1,
+      flawed: false,
+    };
     checkOverflow(row, cells, header, problems);
     return fillRow(row, cells, readers, problems) ? row : [];
   });

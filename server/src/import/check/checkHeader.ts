@@ -49,7 +49,7 @@ function* faultsOf(
 
 /** The grid's header, unless its rows cannot be read by it. */
 export function checkHeader(
-  { file, kind, cells, firstRow }: Grid,
+  { file, kind, cells, rowNumbers }: Grid,
   options: ImportOptions,
   problems: Problems,
 ): Header | undefined {
@@ -63,7 +63,11 @@ export function checkHeader(
   }
   const faults = [...faultsOf(header, kind, options)];
   for (const [column, message] of faults) {
-    problems.error({ file, row: firstRow + header.rowIndex }, message, column);
+    problems.error(
+      { file, row: rowNumbers ? undefined : header.rowIndex + 1 },
+      message,
+      column,
+    );
   }
   return faults.length === 0 ? header : undefined;
 }

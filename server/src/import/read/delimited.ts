@@ -55,5 +55,5 @@ export function readDelimited(file: string, bytes: Uint8Array): Grid[] {
       `The file stops in the middle of row ${data.length}, so it looks cut off. Save it again or, if that row is whole, add a line break after it.`,
     );
   }
-  return [{ file, kind, cells: data, firstRow: 1 }];
+  return [{ file, kind, cells: data }];
 }

@@ -13,8 +13,8 @@ export interface Grid {
   file: string;
   kind: SheetKind;
   cells: string[][];
-  /** The number by which messages call the first row. */
-  firstRow: number;
+  /** What messages call each row, where that is not its place in the sheet. */
+  rowNumbers?: number[];
   leagueHint?: LeagueHint;
 }
 

@@ -5,7 +5,7 @@ import type { Problems } from "../problems";
 import { readDelimited } from "./delimited";
 import { explainFileFault, type SourceFile } from "./findFiles";
 import { UnreadableFile, type Grid } from "./grid";
-import { readOpenfootball } from "./openfootball";
+import { readOpenfootball } from "./openfootball/readOpenfootball";
 import { readWorkbook } from "./workbook";
 
 type Reader = (

@@ -44,7 +44,6 @@ export async function readWorkbook(
       file: `${file} [${tab}]`,
       kind: kindNamed(tab) ?? kindNamed(basename(file)) ?? "matches",
       cells: data.map((row) => row.map(cellText)),
-      firstRow: 1,
     };
     if (kindNamed(tab) || findHeader(grid.kind, grid.cells)) return grid;
     problems.warn(grid, "The tab has no header row, so it was left out.");

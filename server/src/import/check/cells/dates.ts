@@ -18,7 +18,7 @@ const YEAR_LAST = /^(\d\d?)[-/.] ?(\d\d?)[-/.] ?(\d{4}|\d\d)$/;
 const WITH_MONTH_NAME = ["d MMM yy", "d MMMM yy", "MMM d yy", "MMMM d yy"];
 const TIME_AFTER_DAY = /(?:T|,? )(\d\d?:\d\d.*)$/;
 const TIME =
-  /^(?<hour>\d\d?)(?:[:.h](?<minute>[0-5]\d)(?<seconds>:[0-5]\d(?:\.\d+)?)?)? ?(?:(?<half>[ap])\.?m\.?)? ?(?<utc>z|utc|gmt)?(?<offset>[+-](?:0\d|1[0-4])(?::?[0-5]\d)?)?$/;
+  /^(?<hour>\d\d?)(?:[:.h](?<minute>[0-5]\d)(?<seconds>:[0-5]\d(?:\.\d+)?)?)? ?(?:(?<half>[ap])\.?m\.?)? ?(?<utc>z|utc|gmt)?(?<offset>[+-](?:(?:0\d|1[0-4])(?::?[0-5]\d)?|(?<=[ct].)\d(?::[0-5]\d)?))?$/;
 
 function splitMoment(text: string) {
   const [day = "", time] = text
@@ -81,7 +81,7 @@ function readDay(text: string, order?: DateOrder): string {
   throw new BadCell("is not a date. Write it like 2026-03-14.");
 }
 
-/** An ISO time, from "15:00", "15.00", "3 pm" or "15:00+01:00". */
+/** An ISO time, from "15:00", "15.00", "3 pm", "15:00+01:00" or "15:00 UTC+1". */
 export const clock: Cell<string> = (text) => {
   const { hour, minute, seconds, half, utc, offset } =
     TIME.exec(text.normalize("NFKC").toLowerCase())?.groups ?? {};
@@ -90,7 +90,8 @@ export const clock: Cell<string> = (text) => {
   }
   const hours = half ? (Number(hour) % 12) + (half === "p" ? 12 : 0) : hour;
   const time = `${String(hours).padStart(2, "0")}:${minute ?? "00"}`;
-  return `${time}${seconds ?? ""}${offset ?? (utc ? "Z" : "")}`;
+  const zone = offset?.replace(/[+-](?=\d\b)/, "$&0") ?? (utc ? "Z" : "");
+  return `${time}${seconds ?? ""}${zone}`;
 };
 
 export const moment: Cell<Moment> = (text, order) => {

@@ -6,7 +6,7 @@ import type { GivenStats } from "../../compare/drafts";
 import type { Context } from "../context";
 import type { Directories } from "../directories";
 import { distinctRows } from "../distinctRows";
-import { conflict, overlay } from "../overlay";
+import { conflict } from "../overlay";
 import { pairWithin, type Likeness } from "../pairUp";
 import { playerMention, type FindPlayer, type Mention } from "./mention";
 
