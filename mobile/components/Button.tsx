@@ -1,5 +1,9 @@
 import { RADIUS, SPACE, type Tone } from "constants/theme";
-import type { StyleProp, ViewStyle } from "react-native";
+import {
+  useWindowDimensions,
+  type StyleProp,
+  type ViewStyle,
+} from "react-native";
 import { layout } from "styles/layout";
 import { themed } from "styles/themed";
 import { Icon, type IconName } from "./Icon";
@@ -7,6 +11,9 @@ import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
 type Kind = "filled" | "outlined" | "destructive";
+
+// Past this the icon gives way, and a long word shrinks instead of breaking.
+const ROOMY_TEXT_SCALE = 1.4;
 
 const TONES: Record<Kind | "disabled", Tone> = {
   filled: "page",
@@ -38,6 +45,7 @@ export function Button({
   style,
 }: Props) {
   const styles = useStyles();
+  const crowded = useWindowDimensions().fontScale > ROOMY_TEXT_SCALE;
   const look = disabled ? "disabled" : kind;
   return (
     <Touchable
@@ -46,13 +54,15 @@ export function Button({
       onPress={onPress}
       style={[layout.row, styles.button, styles[look], style]}
     >
-      {icon && <Icon name={icon} tone={TONES[look]} />}
+      {icon && !crowded && <Icon name={icon} tone={TONES[look]} />}
       <Text
         size={large ? 20 : 16}
         weight={large ? "bold" : "medium"}
         fitted={large}
         tone={TONES[look]}
         align="center"
+        numberOfLines={title.split(" ").length}
+        adjustsFontSizeToFit={crowded}
         style={layout.shrink}
       >
         {title}

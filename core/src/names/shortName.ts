@@ -11,11 +11,11 @@ function lettersOf(name: string): string[][] {
 
 /**
  * Three capitals for a club, unlike those taken where its name allows. Clubs
- * that share a first word go by their next ones, as MCI and MUN do.
+ * that start alike go by their next words, as MCI and MUN do.
  */
 export function makeShortName(
   name: string,
-  sharesFirstWord: boolean,
+  sharesStart: boolean,
   taken: ReadonlySet<string>,
 ): string {
   const words = lettersOf(name);
@@ -24,7 +24,7 @@ export function makeShortName(
     ...words.slice(0, -1).flatMap((word) => word.slice(0, 1)),
     ...words.slice(-1).flat(),
   ];
-  const preferred = sharesFirstWord ? [initials, letters] : [letters, initials];
+  const preferred = sharesStart ? [initials, letters] : [letters, initials];
   const spare = letters
     .slice(LENGTH)
     .map((last) => [...letters.slice(0, LENGTH - 1), last]);

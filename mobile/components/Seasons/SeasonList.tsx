@@ -37,7 +37,11 @@ export function SeasonList({ leagues }: { leagues: readonly League[] }) {
           leading={
             <Crest url={league.logoUrl} size={40} placeholder="trophy" />
           }
-          trailing={<Text weight="semibold">{label}</Text>}
+          trailing={
+            <Text weight="semibold" fitted>
+              {label}
+            </Text>
+          }
           onPress={() => open(links.season(id))}
         />
       )}

@@ -184,3 +184,15 @@ describe("a merge", () => {
     expect(placesOf(problems)).toEqual(["teams.csv 2 aliases"]);
   });
 });
+
+it("gives neither of two clubs the short name that would fit both", async () => {
+  await desk.publish({
+    "teams.csv":
+      "team,country\nBayer Leverkusen,Germany\nBayern München,Germany",
+  });
+  const clubs = await desk.get("/teams?q=bay");
+  expect(clubs.map(({ shortName }) => shortName).sort()).toEqual([
+    "BLE",
+    "BMU",
+  ]);
+});
