@@ -13,6 +13,7 @@ export const SHOTS: Shot[] = [
     async pose(phone) {
       await phone.start();
       await phone.pickTeams("Real Madrid", "Barcelona");
+      await phone.button("Search again for Barcelona").waitFor();
     },
   },
   {
