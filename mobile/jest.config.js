@@ -36,6 +36,8 @@ module.exports = {
     { ...project("ios", "units"), displayName: "Units" },
   ],
   maxWorkers: "100%",
+  // Each file leaves a copy of the app behind, and a worker full of them is slow to exit.
+  workerIdleMemoryLimit: "1GB",
   // Generous, because no test measures time: this only ends a hang.
   testTimeout: 300_000,
 };
