@@ -1,6 +1,7 @@
 import type { Match } from "@centrespot/core/records/match";
+import { groupBy } from "@centrespot/core/rules/collections";
 import { calendarDay, dayHeading } from "./dates";
-import { groupBy, type Section } from "./sections";
+import type { Section } from "./sections";
 import { dotted } from "./words";
 
 /** The match's day on the device's calendar. */
@@ -10,9 +11,9 @@ function dayOf({ kickoff, date }: Match): string | null {
 
 /** Takes results in order of play, and puts the latest stage and matchday first. */
 export function resultSections(results: readonly Match[]): Section<Match>[] {
-  const stages = groupBy(results, ({ stage }) => stage).reverse();
+  const stages = [...groupBy(results, ({ stage }) => stage)].reverse();
   return stages.flatMap(([stage, matches]) => {
-    const matchdays = groupBy(matches, ({ matchday }) => matchday).sort(
+    const matchdays = [...groupBy(matches, ({ matchday }) => matchday)].sort(
       ([a], [b]) => b - a,
     );
     const numbered = !stage || matchdays.length > 1;
@@ -31,7 +32,7 @@ export function fixtureSections(
   const withStatus = (wanted: Match["status"]) =>
     fixtures.filter(({ status }) => status === wanted);
   const scheduled = withStatus("scheduled");
-  const days = groupBy(scheduled, dayOf)
+  const days = [...groupBy(scheduled, dayOf)]
     .flatMap(([day, items]) => (day ? [{ day, items }] : []))
     .sort((a, b) => (a.day < b.day ? -1 : 1));
 

@@ -46,8 +46,10 @@ export function cardLines(match: Match, caption?: string) {
 }
 
 /** Reads as the results do on the radio: "Alder 1, Birch 0". */
-export function describeMatch(match: Match, caption?: string): string {
-  const { when, footing } = cardLines(match, caption);
+export function describeMatch(
+  match: Match,
+  { when, footing } = cardLines(match),
+): string {
   const sides = (["home", "away"] as const).map((side) => {
     const { name } = match[`${side}Team`];
     return showsScore(match) ? `${name} ${match[`${side}Score`]}` : name;

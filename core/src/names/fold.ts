@@ -1,4 +1,4 @@
-import { sortByText } from "../rules/collections";
+import { sortedBy } from "../rules/collections";
 
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_SPELLINGS: Record<string, string> = {
@@ -42,5 +42,5 @@ export function sortByName<Item>(
   items: readonly Item[],
   nameOf: (item: Item) => string,
 ): Item[] {
-  return sortByText(items, (item) => foldName(nameOf(item)));
+  return sortedBy(items, (item) => foldName(nameOf(item)));
 }

@@ -25,11 +25,11 @@ export function compareText(a: string, b: string): number {
   return Number(a > b) - Number(a < b);
 }
 
-export function sortByText<Item>(
-  items: readonly Item[],
+export function sortedBy<Item>(
+  items: Iterable<Item>,
   textOf: (item: Item) => string,
 ): Item[] {
-  return items
+  return [...items]
     .map((item) => ({ item, text: textOf(item) }))
     .sort((a, b) => compareText(a.text, b.text))
     .map(({ item }) => item);

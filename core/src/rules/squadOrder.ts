@@ -1,7 +1,7 @@
 import { foldName } from "../names/fold";
 import type { LineupEntry } from "../records/matchDetail";
 import type { Player } from "../records/player";
-import { sortByText } from "./collections";
+import { sortedBy } from "./collections";
 
 // Positions are free text. The first line that fits wins, so a wing-back defends.
 const LINES = [
@@ -32,7 +32,7 @@ export function inLineupOrder(
   homeTeamId: string,
 ): LineupEntry[] {
   const isHome = (entry: LineupEntry) => entry.teamId === homeTeamId;
-  return sortByText(entries, (entry) => squadKey(entry, entry.playerName)).sort(
+  return sortedBy(entries, (entry) => squadKey(entry, entry.playerName)).sort(
     (a, b) =>
       Number(isHome(b)) - Number(isHome(a)) ||
       Number(b.starter) - Number(a.starter),

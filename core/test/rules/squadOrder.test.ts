@@ -1,9 +1,9 @@
 import { expect, test } from "vitest";
-import { sortByText } from "../../src/rules/collections";
+import { sortedBy } from "../../src/rules/collections";
 import { inLineupOrder, squadKey } from "../../src/rules/squadOrder";
 
 const inSquadOrder = (squad) =>
-  sortByText(squad, (player) => squadKey(player, player.name));
+  sortedBy(squad, (player) => squadKey(player, player.name));
 
 test.each([
   ["Goalkeeper", "Defender", "Midfielder", "Forward", null],

@@ -38,7 +38,7 @@ export function MatchCard({ match, caption, opens }: Props) {
 
   return (
     <Touchable
-      label={describeMatch(match, caption)}
+      label={describeMatch(match, { when, footing })}
       onPress={() => open(link)}
       style={[surfaces.card, styles.card]}
     >

@@ -1,4 +1,5 @@
 import type { Highlight } from "@centrespot/core/records/highlight";
+import { groupBy } from "@centrespot/core/rules/collections";
 import {
   useInfiniteQuery,
   useQueryClient,
@@ -8,10 +9,10 @@ import { useRuntime } from "contexts/RuntimeContext";
 import { useIsFocused } from "expo-router";
 import { useAsRemote } from "hooks/useRemote";
 import { calendarDay } from "utils/dates";
-import { groupBy } from "utils/sections";
 
-const byDay = ({ pages }: InfiniteData<Highlight[]>) =>
-  groupBy(pages.flat(), ({ publishedAt }) => calendarDay(publishedAt));
+const byDay = ({ pages }: InfiniteData<Highlight[]>) => [
+  ...groupBy(pages.flat(), ({ publishedAt }) => calendarDay(publishedAt)),
+];
 
 export function useHighlightFeed() {
   const options = useRuntime().queries.highlights();

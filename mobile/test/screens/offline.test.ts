@@ -134,7 +134,7 @@ describe("play", () => {
   test("is disabled on a card, with the reason", async () => {
     await launch("/highlights");
     await goOffline();
-    const card = button(/0:12, Real Betis 2-2/);
+    const card = button(/^Connect to play 0:12, Real Betis 2-2/);
     expect(card).toBeDisabled();
     expect(card).toHaveTextContent(/Connect to play/);
   });

@@ -3,7 +3,7 @@ import type { Player, PlayerDetail } from "@centrespot/core/records/player";
 import { withGivenFigures } from "@centrespot/core/rules/givenFigures";
 import { leadersBy } from "@centrespot/core/rules/leaders";
 import type { Performance } from "@centrespot/core/rules/performance";
-import { sortByText } from "@centrespot/core/rules/collections";
+import { sortedBy } from "@centrespot/core/rules/collections";
 import { seasonPerformances } from "@centrespot/core/rules/playerFigures";
 import { hasResult } from "@centrespot/core/rules/result";
 import { squadKey } from "@centrespot/core/rules/squadOrder";
@@ -24,7 +24,7 @@ function performancesIn(seasonId: string): Performance[] {
 
 export function squad(id: string): Player[] {
   const team = byId(teams, id);
-  return sortByText(
+  return sortedBy(
     players.filter(({ teamId }) => teamId === team.id),
     (player) => squadKey(player, player.name),
   );

@@ -5,17 +5,6 @@ export function firstFound<Item>(...lists: Item[][]): Item[] {
   return lists.find((list) => list.length > 0) ?? [];
 }
 
-/** An order that does not depend on the order of the rows. */
-export function sortedBy<Item>(
-  items: Iterable<Item>,
-  keyOf: (item: Item) => string,
-): Item[] {
-  return [...items]
-    .map((item) => ({ item, key: keyOf(item) }))
-    .sort((a, b) => compareText(a.key, b.key))
-    .map(({ item }) => item);
-}
-
 /** The spelling that is used most, so that one slip does not name a record. */
 export function commonest(spellings: readonly string[]): string {
   const [best] = [...groupBy(spellings, (text) => text)].sort(

@@ -88,24 +88,25 @@ export function readOpenfootball(
     json.name ?? "",
   );
 
+  const competition = { league, season, league_country: country?.name };
   const matches = json.matches.flatMap((entry, index) => {
     const place = { file, row: index + 1 };
     const match = checkMatch(entry, place, problems);
-    return match ? { match, number: place.row } : [];
+    if (!match) return [];
+    const identity = { ...competition, ...identityCells(match, isCup) };
+    return { match, identity, number: place.row };
   });
-  const competition = { league, season, league_country: country?.name };
 
   function gridOf(
     kind: Grid["kind"],
     cellsOf: (match: Match) => object[],
   ): Grid {
-    const rows = matches.flatMap(({ match, number }) => {
-      const identity = { ...competition, ...identityCells(match, isCup) };
-      return cellsOf(match).map((own) => ({
+    const rows = matches.flatMap(({ match, identity, number }) =>
+      cellsOf(match).map((own) => ({
         number,
         cells: { ...identity, ...own },
-      }));
-    });
+      })),
+    );
     return {
       file,
       kind,

@@ -1,7 +1,6 @@
-import { groupBy } from "@centrespot/core/rules/collections";
+import { groupBy, sortedBy } from "@centrespot/core/rules/collections";
 import { isKept, rowsOf, type RowPlace } from "../../check/sheet";
 import type { Team } from "../../compare/drafts";
-import { sortedBy } from "../choose";
 import type { Competition, Seasons } from "../competitions/seasons";
 import type { Context } from "../context";
 

@@ -1,4 +1,4 @@
-import { groupBy } from "@centrespot/core/rules/collections";
+import { groupBy, sortedBy } from "@centrespot/core/rules/collections";
 import { isAnyOf } from "../../../db/bulk";
 import { highlights } from "../../../db/schema/highlights";
 import { rowsOf } from "../../check/sheet";
@@ -9,7 +9,6 @@ import type {
   Match,
   MatchDetail,
 } from "../../compare/drafts";
-import { sortedBy } from "../choose";
 import type { Context } from "../context";
 import { loadDetails, loadSeasons } from "../loading";
 import { isSameMeeting, pairingKey } from "../matches/identity";

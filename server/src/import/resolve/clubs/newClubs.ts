@@ -1,9 +1,9 @@
 import { clubKey, resembles } from "@centrespot/core/names/club";
 import Papa from "papaparse";
+import { sortedBy } from "@centrespot/core/rules/collections";
 import { isKept, rowsOf } from "../../check/sheet";
 import type { League, Team } from "../../compare/drafts";
 import { UNKNOWN_COUNTRY } from "../../countries";
-import { sortedBy } from "../choose";
 import { describeCompetition } from "../competitions/seasons";
 import type { Context } from "../context";
 import { namesOf } from "../names";

@@ -1,8 +1,7 @@
 import { makeShortName } from "@centrespot/core/names/shortName";
-import { groupBy } from "@centrespot/core/rules/collections";
+import { groupBy, sortedBy } from "@centrespot/core/rules/collections";
 import type { Drafts, Team } from "../../compare/drafts";
 import { countryKey } from "../../countries";
-import { sortedBy } from "../choose";
 
 const startOf = ({ name }: Team) => makeShortName(name, false, new Set());
 

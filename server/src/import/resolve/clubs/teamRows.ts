@@ -1,9 +1,10 @@
 import { clubKey } from "@centrespot/core/names/club";
+import { sortedBy } from "@centrespot/core/rules/collections";
 import { isKept, sheetsOf, type Row } from "../../check/sheet";
 import type { Team } from "../../compare/drafts";
 import { countryKey } from "../../countries";
 import { describeRow } from "../../problems";
-import { firstFound, sortedBy } from "../choose";
+import { firstFound } from "../choose";
 import type { Context } from "../context";
 import { distinctRows } from "../distinctRows";
 import { namesAfter } from "../names";

@@ -1,11 +1,11 @@
 import { foldName } from "@centrespot/core/names/fold";
-import { groupBy } from "@centrespot/core/rules/collections";
+import { groupBy, sortedBy } from "@centrespot/core/rules/collections";
 import { isKept, sheetsOf, type Row } from "../../check/sheet";
 import type { League } from "../../compare/drafts";
 import { countryKey, ofCountry, UNKNOWN_COUNTRY } from "../../countries";
 import { memoize } from "../../memoize";
 import type { LeagueHint } from "../../read/grid";
-import { commonest, firstFound, sortedBy } from "../choose";
+import { commonest, firstFound } from "../choose";
 import type { Context } from "../context";
 import { distinctRows } from "../distinctRows";
 import { namesAfter, namesOf } from "../names";

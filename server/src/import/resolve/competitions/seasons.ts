@@ -1,4 +1,5 @@
 import { foldName } from "@centrespot/core/names/fold";
+import { sortedBy } from "@centrespot/core/rules/collections";
 import { isAnyOf } from "../../../db/bulk";
 import { seasons as seasonsTable } from "../../../db/schema/competitions";
 import {
@@ -10,7 +11,6 @@ import {
 } from "../../check/sheet";
 import { idsOf } from "../../compare/draft";
 import type { League, Season } from "../../compare/drafts";
-import { sortedBy } from "../choose";
 import type { Context } from "../context";
 import { distinctRows } from "../distinctRows";
 import { groupByColumns } from "../groupByColumns";

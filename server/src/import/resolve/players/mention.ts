@@ -1,6 +1,7 @@
+import { sortedBy } from "@centrespot/core/rules/collections";
 import type { RowPlace } from "../../check/sheet";
 import type { Match, Player } from "../../compare/drafts";
-import { commonest, sortedBy } from "../choose";
+import { commonest } from "../choose";
 
 /** A player as an events, lineups or player_stats row names one. */
 export interface Mention {

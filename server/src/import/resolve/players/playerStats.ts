@@ -1,4 +1,5 @@
-import { PlayerFigures } from "@centrespot/core/records/player";
+import type { PlayerFigures } from "@centrespot/core/records/player";
+import { eachFigure } from "@centrespot/core/rules/playerFigures";
 import { isAnyOf } from "../../../db/bulk";
 import { givenPlayerStats } from "../../../db/schema/players";
 import { sheetsOf, type Row } from "../../check/sheet";
@@ -12,15 +13,11 @@ import { playerMention, type FindPlayer, type Mention } from "./mention";
 
 type StatsRow = Row<"player_stats"> & { seasonId: string; teamId?: string };
 
-const FIGURES = PlayerFigures.keyof().options;
-
 /** A figure that the row does not give stays as it was. */
 function figuresAfter(row: StatsRow, known?: GivenStats): PlayerFigures {
-  const figures = FIGURES.map((name) => [
-    name,
+  return eachFigure((name) =>
     row[name] === undefined ? (known?.[name] ?? null) : row[name],
-  ]);
-  return PlayerFigures.parse(Object.fromEntries(figures));
+  );
 }
 
 const LIKENESSES: Likeness<StatsRow, GivenStats>[] = [

@@ -1,6 +1,6 @@
-import { groupBy } from "@centrespot/core/rules/collections";
+import { groupBy, sortedBy } from "@centrespot/core/rules/collections";
 import type { Player } from "../../compare/drafts";
-import { firstFound, sortedBy } from "../choose";
+import { firstFound } from "../choose";
 import { agree, conflict } from "../overlay";
 import { pairUp, type Likeness, type Pair } from "../pairUp";
 import type { Description, Players } from "./players";
