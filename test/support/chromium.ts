@@ -14,8 +14,8 @@ export function findChromium(): string | undefined {
   return (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find(existsSync);
 }
 
-/** A Chromium that talks to nothing beyond this computer. */
-export function launchOptions(): LaunchOptions {
+/** Launch options for a Chromium whose network access is limited to 127.0.0.1. */
+export function createLaunchOptions(extraArgs: string[] = []): LaunchOptions {
   return {
     executablePath: findChromium(),
     args: [
@@ -26,6 +26,7 @@ export function launchOptions(): LaunchOptions {
       "--disable-component-update",
       "--disable-sync",
       "--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1",
+      ...extraArgs,
     ],
   };
 }

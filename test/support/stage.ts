@@ -1,6 +1,6 @@
 import { chromium, type BrowserContextOptions } from "@playwright/test";
 import { findCast, type Cast } from "./cast";
-import { launchOptions } from "./chromium";
+import { createLaunchOptions } from "./chromium";
 import { Phone, PHONE_SIZE } from "./Phone";
 import { startSampleSystem, type System } from "./system";
 
@@ -22,7 +22,7 @@ export async function withStage(
   const system = await startSampleSystem(build);
   try {
     const cast = await findCast(system.apiUrl);
-    const browser = await chromium.launch(launchOptions());
+    const browser = await chromium.launch(createLaunchOptions());
     await work({
       system,
       cast,
