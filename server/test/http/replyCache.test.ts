@@ -1,10 +1,8 @@
 import { EventEmitter } from "node:events";
 import { HttpError } from "@centrespot/server/http/httpError";
 import { metrics } from "@centrespot/server/http/plugins/metrics";
-import {
-  CACHE_BYTES,
-  replyCache,
-} from "@centrespot/server/http/plugins/replyCache";
+import { replyCache } from "@centrespot/server/http/plugins/replyCache";
+import { CACHE_BYTES } from "@centrespot/server/http/ReplyStore";
 import Fastify from "fastify";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { until } from "../support/traffic";

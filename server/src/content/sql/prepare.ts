@@ -4,48 +4,46 @@ import type { Database } from "../../db/connection";
 import { JsonText } from "../JsonText";
 
 type Values = Record<string, unknown>;
-export type Param<Question> = (name: keyof Question & string) => SQLWrapper;
-type Statement<Question, Answer> = (
+export type Param<Params> = (name: keyof Params & string) => SQLWrapper;
+type Statement<Params, Result> = (
   db: Database,
-  question: Question,
-) => Promise<Answer>;
+  params: Params,
+) => Promise<Result>;
 
 const dialect = new PgDialect({ casing: "snake_case" });
-const UNPARSED = { getTypeParser: () => String };
 
 /**
- * A statement that is written once, and parsed once per connection. It selects
- * one JSON value, and answers null when it finds no row.
+ * Builds a named statement, which PostgreSQL parses once per connection.
+ * `buildSql` selects one JSON value. The result is null when it finds no row.
  */
-export function prepare<Question extends Values, Answer>(
+export function prepare<Params extends Values, Result>(
   name: string,
-  write: (param: Param<Question>) => SQL,
-): Statement<Question, JsonText<Answer> | null> {
-  const query = dialect.sqlToQuery(write(sql.placeholder).inlineParams());
-  return async (db, question) => {
-    const { rows } = await db.$client.query<[string | null]>({
-      name,
-      text: query.sql,
-      values: fillPlaceholders(query.params, question),
-      rowMode: "array",
-      types: UNPARSED,
-    });
-    const json = rows[0]?.[0];
+  buildSql: (param: Param<Params>) => SQL,
+): Statement<Params, JsonText<Result> | null> {
+  // The cast to text stops pg from parsing the JSON.
+  const query = dialect.sqlToQuery(
+    sql`select (${buildSql(sql.placeholder)})::text as json`.inlineParams(),
+  );
+  return async (db, params) => {
+    const { rows } = await db.$client.query<{ json: string | null }>(
+      { name, text: query.sql },
+      fillPlaceholders(query.params, params),
+    );
+    const json = rows[0]?.json;
     return json ? new JsonText(json) : null;
   };
 }
 
-/** For a list that always exists: `write` gives just the JSON array. */
-export function prepareList<Question extends Values, Item>(
+/** For a list that always exists: `buildSql` returns just the JSON array. */
+export function prepareList<Params extends Values, Item>(
   name: string,
-  write: (param: Param<Question>) => SQL,
-): Statement<Question, JsonText<Item[]>> {
-  const select = prepare<Question, Item[]>(
+  buildSql: (param: Param<Params>) => SQL,
+): Statement<Params, JsonText<Item[]>> {
+  const select = prepare<Params, Item[]>(
     name,
-    (param) => sql`select ${write(param)}`,
+    (param) => sql`select ${buildSql(param)}`,
   );
-  return async (db, question) =>
-    (await select(db, question)) ?? new JsonText("[]");
+  return async (db, params) => (await select(db, params)) ?? new JsonText("[]");
 }
 
 /**

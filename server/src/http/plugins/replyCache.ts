@@ -1,80 +1,63 @@
 import type { FastifyRequest } from "fastify";
 import plugin from "fastify-plugin";
-import { LRUCache } from "lru-cache";
 import { Counter, Gauge } from "prom-client";
-import {
-  acceptsGzip,
-  sendStoredReply,
-  toStoredReply,
-  type StoredReply,
-} from "../storedReply";
+import { ReplyStore } from "../ReplyStore";
+import { acceptsGzip, sendStoredReply, toStoredReply } from "../storedReply";
 
 declare module "fastify" {
   interface FastifyContextConfig {
-    /** The answer can change with no import, as when a season ends. */
+    /** The reply can change with no import, as when a season ends. */
     dependsOnClock?: boolean;
   }
 }
 
-export const CACHE_BYTES = 32 * 1024 * 1024;
 export const CLOCK_EXPIRY_MS = 30_000;
-const BOOKKEEPING_BYTES = 1024;
 
-const keyOf = (request: FastifyRequest) =>
+const getCacheKey = (request: FastifyRequest) =>
   acceptsGzip(request) ? `gzip ${request.url}` : request.url;
 
-const emptyCache = () =>
-  new LRUCache<string, StoredReply, () => Promise<StoredReply>>({
-    maxSize: CACHE_BYTES,
-    sizeCalculation: ({ body }, key) =>
-      body.length + key.length + BOOKKEEPING_BYTES,
-    // Identical misses share one call. One that throws, as for a 404, stores nothing.
-    fetchMethod: (_key, _expired, { context: load }) => load(),
-    // A miss that is evicted while it waits still gets its answer.
-    ignoreFetchAbort: true,
-  });
-
-/** Keeps the answers of every route in its scope, by URL, until the next import. */
+/** Caches the replies of every route in its scope, by URL, until the next import. */
 export const replyCache = plugin((app, _options, done) => {
-  let cache = emptyCache();
+  let cache = new ReplyStore();
   // Replaced, not cleared: a query begun before the import ends up in the old one.
-  app.contentVersion.on("change", () => (cache = emptyCache()));
+  app.contentVersion.on("change", () => (cache = new ReplyStore()));
 
   const misses = new Counter({
     name: "reply_cache_misses_total",
-    help: "Answers that were asked of the database",
+    help: "Cache misses that ran a database query",
     registers: [app.metrics],
   });
   new Gauge({
     name: "reply_cache_bytes",
-    help: "Memory that the kept answers take",
+    help: "Size of the cached replies, in bytes",
     registers: [app.metrics],
     collect() {
-      this.set(cache.calculatedSize);
+      this.set(cache.sizeInBytes);
     },
   });
 
-  // Ahead of validation, which a URL with a kept answer has already passed.
+  // Runs before validation, which a cached URL has already passed.
   app.addHook("preParsing", (request, reply, _payload, next) => {
-    const stored = cache.get(keyOf(request));
-    // Sent once every waiting request has been read: writes cost less in a batch.
+    const stored = cache.get(getCacheKey(request));
+    // Deferred until every ready socket has been read: writes cost less in a batch.
     if (stored) setImmediate(() => void sendStoredReply(reply, stored));
     else next();
   });
 
   app.addHook("onRoute", (route) => {
     const { handler, config } = route;
-    const ttl = config?.dependsOnClock ? CLOCK_EXPIRY_MS : undefined;
+    const ttlMs = config?.dependsOnClock ? CLOCK_EXPIRY_MS : undefined;
     route.handler = async function (request, reply) {
-      const load = async () => {
+      const loadReply = async () => {
         misses.inc();
-        const answer = await handler.call(this, request, reply);
-        return toStoredReply(answer, acceptsGzip(request));
+        const result = await handler.call(this, request, reply);
+        return toStoredReply(result, acceptsGzip(request));
       };
-      const stored = await cache.forceFetch(keyOf(request), {
-        context: load,
-        ttl,
-      });
+      const stored = await cache.getOrLoad(
+        getCacheKey(request),
+        loadReply,
+        ttlMs,
+      );
       return sendStoredReply(reply, stored);
     };
   });

@@ -15,6 +15,8 @@ export const healthRoutes: FastifyPluginCallbackZod = (api, _options, done) => {
     "/health",
     {
       config: { rateLimit: false },
+      // The default serializer validates each body with zod, which tsc has already checked.
+      serializerCompiler: () => JSON.stringify,
       schema: {
         summary: "Whether this process can reach its database",
         response: replies(Health),
