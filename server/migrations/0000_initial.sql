@@ -30,6 +30,21 @@ CREATE TABLE "seasons" (
 	CONSTRAINT "seasons_leagueId_label_unique" UNIQUE("league_id","label")
 );
 --> statement-breakpoint
+CREATE TABLE "highlight_cards" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL,
+	"record" json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "league_cards" (
+	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
+	"folded_name" text COLLATE "C" NOT NULL,
+	"country" text COLLATE "C" NOT NULL,
+	"latest_season_ends_at" timestamp (3) with time zone,
+	"in_season_record" json NOT NULL,
+	"off_season_record" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "player_cards" (
 	"id" text COLLATE "C" PRIMARY KEY NOT NULL,
 	"team_id" text COLLATE "C",
@@ -287,6 +302,7 @@ ALTER TABLE "player_names" ADD CONSTRAINT "player_names_player_id_players_id_fk"
 ALTER TABLE "players" ADD CONSTRAINT "players_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "merged_teams" ADD CONSTRAINT "merged_teams_team_id_teams_id_fk" FOREIGN KEY ("team_id") REFERENCES "public"."teams"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "adjustments_season_id_index" ON "adjustments" USING btree ("season_id");--> statement-breakpoint
+CREATE INDEX "highlight_cards_published_at_id_index" ON "highlight_cards" USING btree ("published_at","id");--> statement-breakpoint
 CREATE INDEX "player_cards_team_id_index" ON "player_cards" USING btree ("team_id");--> statement-breakpoint
 CREATE INDEX "player_seasons_player_id_index" ON "player_seasons" USING btree ("player_id");--> statement-breakpoint
 CREATE INDEX "season_summaries_league_id_index" ON "season_summaries" USING btree ("league_id");--> statement-breakpoint

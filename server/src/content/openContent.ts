@@ -28,7 +28,7 @@ export function openContent(
     meetings: (a, b, statuses) => readMeetings(db, { a, b, statuses }),
     forecast: (homeId, awayId) => readForecast(db, homeId, awayId, clock()),
 
-    leagues: () => readLeagues(db, clock()),
+    leagues: () => readLeagues(db, { now: clock() }),
     season: (id) => readSeason(db, id, clock()),
     standings: (seasonId, choice) => readStandings(db, seasonId, choice),
     seasonMatches: (seasonId, statuses) =>

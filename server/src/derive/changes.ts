@@ -1,3 +1,4 @@
+import { eq } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import { isAnyOf } from "../db/bulk";
 import type { Transaction } from "../db/connection";
@@ -7,6 +8,8 @@ import {
   seasonSummaries,
   teamSeasons,
 } from "../db/schema/derived";
+import { highlights } from "../db/schema/highlights";
+import { matches } from "../db/schema/matches";
 import { players } from "../db/schema/players";
 
 /**
@@ -18,9 +21,13 @@ export interface Changes {
   seasonIds: ReadonlySet<string>;
   teamIds: ReadonlySet<string>;
   playerIds: ReadonlySet<string>;
+  highlightIds: ReadonlySet<string>;
 }
 
-async function removedAmong(tx: Transaction, playerIds: ReadonlySet<string>) {
+async function findRemovedPlayerIds(
+  tx: Transaction,
+  playerIds: ReadonlySet<string>,
+) {
   const remaining = await tx
     .select({ id: players.id })
     .from(players)
@@ -31,11 +38,11 @@ async function removedAmong(tx: Transaction, playerIds: ReadonlySet<string>) {
 }
 
 /** The changed seasons, and those that name a changed league or club, or a removed player. */
-export async function staleSeasonIds(
+export async function findStaleSeasonIds(
   tx: Transaction,
   changes: Changes,
 ): Promise<Set<string>> {
-  const removedPlayerIds = await removedAmong(tx, changes.playerIds);
+  const removedPlayerIds = await findRemovedPlayerIds(tx, changes.playerIds);
   const affected = await union(
     tx
       .select({ id: seasonSummaries.seasonId })
@@ -54,7 +61,7 @@ export async function staleSeasonIds(
 }
 
 /** The changed players, and those whose card names a changed club. */
-export async function stalePlayerIds(
+export async function findStalePlayerIds(
   tx: Transaction,
   changes: Changes,
 ): Promise<Set<string>> {
@@ -63,4 +70,18 @@ export async function stalePlayerIds(
     .from(playerCards)
     .where(isAnyOf(playerCards.teamId, changes.teamIds));
   return new Set([...changes.playerIds, ...affected.map(({ id }) => id)]);
+}
+
+/** The changed highlights, and those of matches in `staleSeasonIds`, whose credit may have changed. */
+export async function findStaleHighlightIds(
+  tx: Transaction,
+  changes: Changes,
+  staleSeasonIds: ReadonlySet<string>,
+): Promise<Set<string>> {
+  const affected = await tx
+    .select({ id: highlights.id })
+    .from(highlights)
+    .innerJoin(matches, eq(matches.id, highlights.matchId))
+    .where(isAnyOf(matches.seasonId, staleSeasonIds));
+  return new Set([...changes.highlightIds, ...affected.map(({ id }) => id)]);
 }

@@ -86,6 +86,7 @@ export function useCatalogue() {
         seasonIds: new Set(changed.seasonIds),
         teamIds: new Set(changed.teamIds),
         playerIds: new Set(changed.playerIds),
+        highlightIds: new Set(changed.highlightIds),
       });
     });
 
@@ -98,6 +99,7 @@ export function useCatalogue() {
       seasonIds: [...idsOf(rows.seasons), ...parents],
       teamIds: idsOf(rows.teams),
       playerIds: idsOf(rows.players),
+      highlightIds: idsOf(rows.highlights),
     };
     return publish(changed, async (tx) => {
       for (const [name, table] of Object.entries(TABLES)) {

@@ -31,7 +31,7 @@ test("the fullest log is JSON, and holds no search text, id or address", async (
   expect(await statusOf("/players/secret")).toBe(404);
   expect(await statusOf("/secret?q=secret")).toBe(404);
   // PostgreSQL now fails with a message that quotes the id.
-  await db.execute("alter table highlights alter id type integer using 0");
+  await db.execute("alter table highlight_cards alter id type integer using 0");
   expect(await statusOf("/highlights/secret")).toBe(500);
   relay.become("down");
   await until(() => service.output.stdout.includes("Lost the database"));

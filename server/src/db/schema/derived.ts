@@ -3,8 +3,13 @@
  * the other tables. It has no foreign keys: it must never block a delete, and
  * the rows that a removed record leaves tell the refresh whom that affects.
  */
+import type { Highlight } from "@centrespot/core/records/highlight";
 import type { Leaders } from "@centrespot/core/records/leaders";
-import type { SeasonDetail, SeasonRef } from "@centrespot/core/records/league";
+import type {
+  League,
+  SeasonDetail,
+  SeasonRef,
+} from "@centrespot/core/records/league";
 import type { Player, PlayerFigures } from "@centrespot/core/records/player";
 import type { StandingRow, TableView } from "@centrespot/core/records/standing";
 import type { Team, TeamRef } from "@centrespot/core/records/team";
@@ -23,7 +28,7 @@ import {
 import { instant, key } from "../columns";
 
 /** json, not jsonb: it is only ever sent on, and json is stored as that text. */
-const ready = <Value>() => json().$type<Value>().notNull();
+const jsonColumn = <Value>() => json().$type<Value>().notNull();
 
 export const seasonSummaries = pgTable(
   "season_summaries",
@@ -39,15 +44,15 @@ export const seasonSummaries = pgTable(
     // The editor's word, or false with nothing left to play. Null leaves it to the clock.
     current: boolean(),
     endsAt: instant(),
-    ref: ready<SeasonRef>(),
-    detail: ready<Omit<SeasonDetail, "isCurrent">>(),
+    ref: jsonColumn<SeasonRef>(),
+    detail: jsonColumn<Omit<SeasonDetail, "isCurrent">>(),
   },
   (table) => [index().on(table.leagueId)],
 );
 
 export const regularPhases = pgTable("regular_phases", {
   seasonId: key().primaryKey(),
-  phase: ready<RegularPhase>(),
+  phase: jsonColumn<RegularPhase>(),
 });
 
 export const seasonTables = pgTable(
@@ -55,7 +60,7 @@ export const seasonTables = pgTable(
   {
     seasonId: key().notNull(),
     view: key().$type<TableView>().notNull(),
-    standings: ready<StandingRow[]>(),
+    standings: jsonColumn<StandingRow[]>(),
   },
   (table) => [primaryKey({ columns: [table.seasonId, table.view] })],
 );
@@ -87,7 +92,7 @@ export const teamSeasons = pgTable(
     // Fixtures included.
     matchCount: integer().notNull(),
     prominence: doublePrecision().notNull(),
-    stats: ready<SeasonStats>(),
+    stats: jsonColumn<SeasonStats>(),
   },
   (table) => [
     primaryKey({ columns: [table.teamId, table.seasonId] }),
@@ -127,7 +132,7 @@ export const playerSeasons = pgTable(
     playerId: key().notNull(),
     teamId: key(),
     prominence: doublePrecision().notNull(),
-    figures: ready<PlayerFigures>(),
+    figures: jsonColumn<PlayerFigures>(),
   },
   (table) => [
     primaryKey({ columns: [table.seasonId, table.ordinal] }),
@@ -140,9 +145,9 @@ export const teamCards = pgTable(
   {
     id: key().primaryKey(),
     prominence: doublePrecision().notNull(),
-    ref: ready<TeamRef>(),
-    record: ready<Team>(),
-    seasons: ready<SeasonRef[]>(),
+    ref: jsonColumn<TeamRef>(),
+    record: jsonColumn<Team>(),
+    seasons: jsonColumn<SeasonRef[]>(),
   },
   (table) => [index().on(table.prominence, table.id)],
 );
@@ -153,7 +158,27 @@ export const playerCards = pgTable(
     id: key().primaryKey(),
     teamId: key(),
     squadKey: key().notNull(),
-    record: ready<Player>(),
+    record: jsonColumn<Player>(),
   },
   (table) => [index().on(table.teamId)],
+);
+
+/** The clock changes a league's record only when its latest season ends, so both versions are stored. */
+export const leagueCards = pgTable("league_cards", {
+  id: key().primaryKey(),
+  foldedName: key().notNull(),
+  country: key().notNull(),
+  latestSeasonEndsAt: instant(),
+  inSeasonRecord: jsonColumn<League>(),
+  offSeasonRecord: jsonColumn<League>(),
+});
+
+export const highlightCards = pgTable(
+  "highlight_cards",
+  {
+    id: key().primaryKey(),
+    publishedAt: instant().notNull(),
+    record: jsonColumn<Highlight>(),
+  },
+  (table) => [index().on(table.publishedAt, table.id)],
 );

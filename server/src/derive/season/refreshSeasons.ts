@@ -20,11 +20,11 @@ import { summaryRow } from "./summaryRow";
 import { regularPhaseRow, tableRows } from "./tableRows";
 import { teamSeasonRows } from "./teamSeasonRows";
 
-/** Works these seasons out afresh, and says whose cards that leaves stale. */
+/** Recomputes the derived rows of these seasons. Returns the ids whose cards are now stale. */
 export async function refreshSeasons(
   tx: Transaction,
   ids: readonly string[],
-): Promise<{ teamIds: string[]; playerIds: string[] }> {
+): Promise<{ leagueIds: string[]; teamIds: string[]; playerIds: string[] }> {
   const replace = <Table extends PgTable & { seasonId: PgColumn }>(
     table: Table,
     rows: Table["$inferSelect"][],

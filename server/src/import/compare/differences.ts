@@ -36,5 +36,6 @@ export function changesIn(differences: Differences, drafts: Drafts): Changes {
     ]),
     teamIds: new Set(idsOf(affected(differences.teams))),
     playerIds: new Set(idsOf(affected(differences.players))),
+    highlightIds: new Set(idsOf(affected(differences.highlights))),
   };
 }
