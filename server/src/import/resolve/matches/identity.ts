@@ -1,4 +1,3 @@
-import { matchesByTeam } from "@centrespot/core/rules/pairing";
 import { stageKey } from "@centrespot/core/rules/stage";
 import { isKept, type Row } from "../../check/sheet";
 import type { Match } from "../../compare/drafts";
@@ -48,29 +47,14 @@ export function isSameMeeting(a: Match, b: Match): boolean {
   return !(scoresDiffer && conflict(a.date, b.date));
 }
 
-/**
- * Another matchday mostly means another meeting. But where no pairing repeats, a
- * postponed match has moved there, and a full fixture list has no room for one.
- */
-function canOnlyHaveMoved(
-  match: Match,
-  stage: Match[],
-  matchday?: number,
-): boolean {
-  if (new Set(stage.map(pairingKey)).size < stage.length) return false;
-  const clubs = matchesByTeam(stage).size;
-  const isFull = stage.length === clubs * (clubs - 1);
-  return (
-    match.status === "postponed" ||
-    (isFull && stage.some((other) => other.matchday === matchday))
-  );
-}
+/** Whether a row that puts `match` on `matchday` moves it, rather than adding a second meeting. */
+export type MovePredicate = (match: Match, matchday: number) => boolean;
 
 /** Pairs one file's rows for a pairing with its known meetings. */
 export function pairWithMeetings(
   rows: MatchRow[],
   meetings: Match[],
-  stageOf: (match: Match) => Match[],
+  isMove: MovePredicate,
 ): Pair<MatchRow, Match>[] {
   const onlyLaterStages = meetings.every(({ stage }) => stage !== null);
   return pairUp(rows, meetings, [
@@ -84,7 +68,8 @@ export function pairWithMeetings(
     (row, match) =>
       isKept(row) &&
       sameStage(row, match) &&
-      canOnlyHaveMoved(match, stageOf(match), row.matchday),
+      row.matchday !== undefined &&
+      isMove(match, row.matchday),
     (row, match) =>
       onlyLaterStages &&
       row.stage === undefined &&

@@ -14,10 +14,12 @@ import {
   pairWithMeetings,
   sameStage,
   type MatchRow,
+  type MovePredicate,
   type SeasonPairing,
 } from "./identity";
 import { timingAfter } from "./kickoff";
 import type { Meetings } from "./meetings";
+import { createMovePredicate } from "./movedMatches";
 import { outcomeAfter, predatesResult } from "./outcome";
 import { statsAfter } from "./sides";
 
@@ -60,12 +62,17 @@ function matchAfter(
   });
 }
 
-function byPairing(
+interface PairingRows {
+  pairing: SeasonPairing;
+  rows: MatchRow[];
+}
+
+function groupByPairing(
   rows: MatchRow[],
   { league, season }: Competition,
   clubs: Clubs,
   problems: Problems,
-) {
+): PairingRows[] {
   const paired = rows.flatMap((row) => {
     const homeTeamId = clubs.idIn(row, "home", league);
     const awayTeamId = clubs.idIn(row, "away", league);
@@ -106,13 +113,12 @@ function distinctMeetings(rows: MatchRow[], problems: Problems): MatchRow[] {
 
 function applyPairing(
   { drafts, problems }: Context,
-  { pairing, rows }: { pairing: SeasonPairing; rows: MatchRow[] },
+  { pairing, rows }: PairingRows,
   league: League,
   meetings: Meetings,
+  isMove: MovePredicate,
 ): void {
-  const pairs = pairWithMeetings(rows, meetings.of(pairing), (match) =>
-    meetings.inStageOf(match),
-  );
+  const pairs = pairWithMeetings(rows, meetings.findByPairing(pairing), isMove);
   for (const { row, item: known, unclear } of pairs) {
     if (unclear) {
       meetings.reportUnclear(row);
@@ -145,6 +151,27 @@ function applyPairing(
   }
 }
 
+/**
+ * Whether a match moved depends on the rest of its stage, so each pass is judged
+ * on a snapshot of the passes before it and row order has no effect. New pairings
+ * can complete a stage, and other known pairings can show that it has repeats.
+ */
+function splitIntoPasses(groups: PairingRows[], meetings: Meetings) {
+  const newPairings: PairingRows[] = [];
+  const knownPairings: PairingRows[] = [];
+  const postponedPairings: PairingRows[] = [];
+  for (const group of groups) {
+    const matches = meetings.findByPairing(group.pairing);
+    const isPostponed = matches.some(({ status }) => status === "postponed");
+    if (matches.length === 0) newPairings.push(group);
+    else if (isPostponed) postponedPairings.push(group);
+    else knownPairings.push(group);
+  }
+  return [newPairings, knownPairings, postponedPairings].filter(
+    (pass) => pass.length > 0,
+  );
+}
+
 export function applyMatchRows(
   context: Context,
   seasons: Seasons,
@@ -153,13 +180,13 @@ export function applyMatchRows(
 ): void {
   for (const sheet of sheetsOf(context.sheets, "matches")) {
     for (const { rows, ...competition } of seasons.group(sheet.rows)) {
-      for (const group of byPairing(
-        rows,
-        competition,
-        clubs,
-        context.problems,
-      )) {
-        applyPairing(context, group, competition.league, meetings);
+      const { league, season } = competition;
+      const groups = groupByPairing(rows, competition, clubs, context.problems);
+      for (const pass of splitIntoPasses(groups, meetings)) {
+        const isMove = createMovePredicate(meetings.findBySeason(season.id));
+        for (const group of pass) {
+          applyPairing(context, group, league, meetings, isMove);
+        }
       }
     }
   }

@@ -24,6 +24,7 @@ export type MatchReference = RowPlace &
 /** Finds the matches of the seasons that an import names. */
 export class Meetings {
   private readonly idsByPairing = memoize<string, Set<string>>(() => new Set());
+  private readonly idsBySeason = memoize<string, Set<string>>(() => new Set());
   private readonly sources = new Map<string, MatchRow>();
 
   private constructor(
@@ -49,17 +50,12 @@ export class Meetings {
     return new Meetings(context, clubs);
   }
 
-  of(pairing: SeasonPairing): Match[] {
-    const ids = [...this.idsByPairing(pairingKey(pairing))];
-    return ids.flatMap((id) => this.context.drafts.matches.find(id) ?? []);
+  findByPairing(pairing: SeasonPairing): Match[] {
+    return this.findByIds(this.idsByPairing(pairingKey(pairing)));
   }
 
-  inStageOf(match: Match): Match[] {
-    return this.context.drafts.matches
-      .all()
-      .filter(
-        (other) => other.seasonId === match.seasonId && sameStage(other, match),
-      );
+  findBySeason(seasonId: string): Match[] {
+    return this.findByIds(this.idsBySeason(seasonId));
   }
 
   put(match: Match, source: MatchRow): void {
@@ -77,7 +73,7 @@ export class Meetings {
     const homeTeamId = this.clubs.idIn(row, "home", league);
     const awayTeamId = this.clubs.idIn(row, "away", league);
     if (!homeTeamId || !awayTeamId) return [];
-    const meetings = this.of({
+    const meetings = this.findByPairing({
       seasonId: season.id,
       homeTeamId,
       awayTeamId,
@@ -103,5 +99,11 @@ export class Meetings {
 
   private index(match: Match): void {
     this.idsByPairing(pairingKey(match)).add(match.id);
+    this.idsBySeason(match.seasonId).add(match.id);
+  }
+
+  /** Skips the ids of matches that this import has removed. */
+  private findByIds(ids: Set<string>): Match[] {
+    return [...ids].flatMap((id) => this.context.drafts.matches.find(id) ?? []);
   }
 }
