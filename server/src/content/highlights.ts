@@ -4,11 +4,14 @@ import type { Database } from "../db/connection";
 import { highlightCards } from "../db/schema/derived";
 import type { HighlightPage } from "./content";
 import { jsonArray } from "./sql/json";
-import { prepare, prepareList, unseenByPlanner } from "./sql/prepare";
+import { prepareStatement, prepareList, unseenByPlanner } from "./sql/prepare";
 
 const { id, publishedAt, record } = highlightCards;
 
-export const readHighlight = prepare<{ id: string; now: Date }, Highlight>(
+export const readHighlight = prepareStatement<
+  { id: string; now: Date },
+  Highlight
+>(
   "highlight",
   (param) => sql`
     select ${record}

@@ -4,7 +4,7 @@ import { seasonLeaders, seasonSummaries } from "../db/schema/derived";
 import { players } from "../db/schema/players";
 import { jsonArray, jsonObject } from "./sql/json";
 import { teamRef } from "./sql/lookups";
-import { prepare } from "./sql/prepare";
+import { prepareStatement } from "./sql/prepare";
 
 const player = jsonObject<Leader["player"]>({
   id: players.id,
@@ -29,7 +29,7 @@ function leadersIn(figure: keyof Leaders): SQL {
   );
 }
 
-export const readLeaders = prepare<{ seasonId: string }, Leaders>(
+export const readLeaders = prepareStatement<{ seasonId: string }, Leaders>(
   "leaders",
   (param) => sql`
     select ${jsonObject<Leaders>({ goals: leadersIn("goals"), assists: leadersIn("assists") })}

@@ -8,7 +8,7 @@ import type { Database } from "../db/connection";
 import { leagueCards, seasonSummaries } from "../db/schema/derived";
 import { jsonArray, jsonObject } from "./sql/json";
 import { isCurrentSeason } from "./sql/lookups";
-import { prepare, prepareList } from "./sql/prepare";
+import { prepareStatement, prepareList } from "./sql/prepare";
 
 export const readLeagues = prepareList<{ now: Date }, League>(
   "leagues",
@@ -27,7 +27,7 @@ type StoredSeason = Pick<Season, "isCurrent"> & {
   detail: Omit<SeasonDetail, "isCurrent">;
 };
 
-const selectSeason = prepare<{ id: string; now: Date }, StoredSeason>(
+const selectSeason = prepareStatement<{ id: string; now: Date }, StoredSeason>(
   "season",
   (param) => sql`
     select ${jsonObject<StoredSeason>({

@@ -19,7 +19,7 @@ import {
 } from "../db/schema/matches";
 import { jsonArray, jsonObject } from "./sql/json";
 import { matchInSeason } from "./sql/matchFields";
-import { prepare } from "./sql/prepare";
+import { prepareStatement } from "./sql/prepare";
 
 type StoredEvent = Omit<MatchEvent, "scoreAfter">;
 
@@ -71,7 +71,7 @@ function latestHighlightId(now: SQLWrapper): SQL {
   )`;
 }
 
-const selectDetail = prepare<{ id: string; now: Date }, StoredDetail>(
+const selectDetail = prepareStatement<{ id: string; now: Date }, StoredDetail>(
   "match",
   (param) => sql`
     select ${jsonObject<StoredDetail>({

@@ -10,7 +10,7 @@ import { teams } from "../db/schema/teams";
 import { jsonArray, jsonObject } from "./sql/json";
 import { presentTeamId } from "./sql/lookups";
 import { matchFields, matchInSeason } from "./sql/matchFields";
-import { prepare, unseenByPlanner } from "./sql/prepare";
+import { prepareStatement, unseenByPlanner } from "./sql/prepare";
 
 const { id, seasonId, homeTeamId, awayTeamId, status, sortAt, matchday } =
   matches;
@@ -18,7 +18,7 @@ const { id, seasonId, homeTeamId, awayTeamId, status, sortAt, matchday } =
 const hasStatusIn = (statuses: SQLWrapper) =>
   sql`${status} = any(${unseenByPlanner(statuses, "text[]")})`;
 
-export const readSeasonMatches = prepare<
+export const readSeasonMatches = prepareStatement<
   { seasonId: string; statuses: MatchStatus[] },
   Match[]
 >("season_matches", (param) => {
@@ -31,7 +31,7 @@ export const readSeasonMatches = prepare<
   return sql`select ${list} from ${seasons} where ${seasons.id} = ${param("seasonId")}`;
 });
 
-export const readMeetings = prepare<
+export const readMeetings = prepareStatement<
   { a: string; b: string; statuses: MatchStatus[] },
   MatchInSeason[]
 >("meetings", (param) => {

@@ -14,7 +14,7 @@ import {
 import { teams } from "../db/schema/teams";
 import { jsonArray, jsonObject } from "./sql/json";
 import { isCurrentSeason, presentTeamId, teamRef } from "./sql/lookups";
-import { prepare } from "./sql/prepare";
+import { prepareStatement } from "./sql/prepare";
 
 type Spell = Pick<PlayerSeasonStat, "season" | "team"> & {
   figures: PlayerFigures;
@@ -40,7 +40,7 @@ function spellsOfPlayer(now: SQLWrapper): SQL {
   );
 }
 
-const selectCareer = prepare<{ id: string; now: Date }, Career>(
+const selectCareer = prepareStatement<{ id: string; now: Date }, Career>(
   "player",
   (param) => sql`
     select ${jsonObject<Career>({ player: playerCards.record, spells: spellsOfPlayer(param("now")) })}
@@ -65,7 +65,7 @@ export async function readPlayer(
   return { ...career.player, seasonStats };
 }
 
-export const readSquad = prepare<{ teamId: string }, Player[]>(
+export const readSquad = prepareStatement<{ teamId: string }, Player[]>(
   "squad",
   (param) => {
     const squad = jsonArray(

@@ -9,9 +9,9 @@ import type { Database } from "../db/connection";
 import { regularPhases, seasonTables } from "../db/schema/derived";
 import type { TableChoice } from "./content";
 import type { Sendable } from "./JsonText";
-import { prepare } from "./sql/prepare";
+import { prepareStatement } from "./sql/prepare";
 
-const selectTable = prepare<
+const selectTable = prepareStatement<
   { seasonId: string; view: TableView },
   StandingRow[]
 >(
@@ -23,7 +23,7 @@ const selectTable = prepare<
       and ${seasonTables.view} = ${param("view")}`,
 );
 
-const selectRegularPhase = prepare<{ seasonId: string }, RegularPhase>(
+const selectRegularPhase = prepareStatement<{ seasonId: string }, RegularPhase>(
   "regular_phase",
   (param) => sql`
     select ${regularPhases.phase}

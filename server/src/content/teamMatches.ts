@@ -5,11 +5,11 @@ import { AGENDA_PART } from "../db/schema/derived";
 import { teams } from "../db/schema/teams";
 import { lastResults, matchesOf, nextFixtures } from "./sql/agenda";
 import { presentTeamId } from "./sql/lookups";
-import { prepare, prepareList, unseenByPlanner } from "./sql/prepare";
+import { prepareStatement, prepareList, unseenByPlanner } from "./sql/prepare";
 
 const FIXTURES_LISTED = 5;
 
-export const readTeamMatches = prepare<
+export const readTeamMatches = prepareStatement<
   { id: string; now: Date },
   MatchInSeason[]
 >("team_matches", (param) => {

@@ -11,9 +11,9 @@ import {
 } from "../db/schema/derived";
 import { jsonObject } from "./sql/json";
 import { isCurrentSeason, presentTeamId } from "./sql/lookups";
-import { prepare } from "./sql/prepare";
+import { prepareStatement } from "./sql/prepare";
 
-export const readTeam = prepare<{ id: string }, Team>(
+export const readTeam = prepareStatement<{ id: string }, Team>(
   "team",
   (param) => sql`
     select ${teamCards.record}
@@ -50,7 +50,7 @@ function defaultSeasonFirst(now: SQLWrapper): SQL {
     ${teamSeasons.seasonId}`;
 }
 
-const selectStats = prepare<StatsQuestion, StoredStats>(
+const selectStats = prepareStatement<StatsQuestion, StoredStats>(
   "team_stats",
   (param) => {
     const stats = sql`(

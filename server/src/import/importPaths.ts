@@ -3,7 +3,7 @@ import type { Database, Transaction } from "../db/connection";
 import { checkGrid } from "./check/checkGrid";
 import { checkFlags } from "./check/flags";
 import type { Sheet } from "./check/sheet";
-import { changesIn, compareDrafts } from "./compare/differences";
+import { collectChanges, compareDrafts } from "./compare/differences";
 import { openDrafts } from "./compare/drafts";
 import type { ImportOptions } from "./options";
 import { ImportRefused, Problems } from "./problems";
@@ -70,7 +70,7 @@ export async function importPaths(
     const summary = summarize(context, differences, successors);
     if (summary.hasChanges && !options.dryRun) {
       options.onProgress?.({ step: "Publishing" });
-      const changes = changesIn(differences, drafts);
+      const changes = collectChanges(differences, drafts);
       await publish(tx, { differences, successors, changes });
     }
     return summary;

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from "vitest";
-import { idsOf, useCatalogue } from "./catalogue";
+import { useCatalogue } from "./catalogue";
 import { match, SEASON, season } from "./rows";
 
 const { content, store, setClock } = useCatalogue();

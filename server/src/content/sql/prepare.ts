@@ -16,7 +16,7 @@ const dialect = new PgDialect({ casing: "snake_case" });
  * Builds a named statement, which PostgreSQL parses once per connection.
  * `buildSql` selects one JSON value. The result is null when it finds no row.
  */
-export function prepare<Params extends Values, Result>(
+export function prepareStatement<Params extends Values, Result>(
   name: string,
   buildSql: (param: Param<Params>) => SQL,
 ): Statement<Params, JsonText<Result> | null> {
@@ -39,7 +39,7 @@ export function prepareList<Params extends Values, Item>(
   name: string,
   buildSql: (param: Param<Params>) => SQL,
 ): Statement<Params, JsonText<Item[]>> {
-  const select = prepare<Params, Item[]>(
+  const select = prepareStatement<Params, Item[]>(
     name,
     (param) => sql`select ${buildSql(param)}`,
   );

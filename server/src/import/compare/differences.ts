@@ -13,8 +13,11 @@ export function compareDrafts(drafts: Drafts): Differences {
   ) as Differences;
 }
 
-/** What the derived tables must catch up with. */
-export function changesIn(differences: Differences, drafts: Drafts): Changes {
+/** The ids of the records whose derived rows need a refresh. */
+export function collectChanges(
+  differences: Differences,
+  drafts: Drafts,
+): Changes {
   const { leagues, seasons, events, lineups } = differences;
   const withNewDetails = [...affected(events), ...affected(lineups)].flatMap(
     ({ id }) => drafts.matches.find(id) ?? [],
