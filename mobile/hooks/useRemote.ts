@@ -1,13 +1,23 @@
 import { useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { useIsFocused } from "expo-router";
-import { toRemote, type QueryState, type Remote } from "utils/remote";
+import {
+  exceedsOfflineMaxAge,
+  toRemote,
+  type QueryState,
+  type Remote,
+} from "utils/remote";
+import { useClockValue } from "./useClockValue";
 import { useOnline } from "./useOnline";
-import { useToday } from "./useToday";
 
 export function useAsRemote<Data>(query: QueryState<Data>): Remote<Data> {
-  // A new day draws the screen again, which drops a copy that has grown too old.
-  useToday();
-  return toRemote(query, useOnline());
+  // `query` is a new object on every render. Its fields are stable, so React Compiler can memoize on them.
+  const { data, error, dataUpdatedAt, refetch } = query;
+  const online = useOnline();
+  const isExpired = useClockValue(() => exceedsOfflineMaxAge(dataUpdatedAt));
+  return toRemote(
+    { data, error, dataUpdatedAt, refetch },
+    { online, isExpired },
+  );
 }
 
 /** Content for a screen. It refreshes only while that screen is in front. */

@@ -1,11 +1,7 @@
-import { focusManager } from "@tanstack/react-query";
-import { useSyncExternalStore } from "react";
 import { calendarDay } from "utils/dates";
+import { useClockValue } from "./useClockValue";
 
-const subscribe = (notify: () => void) => focusManager.subscribe(notify);
-const today = () => calendarDay(Date.now());
-
-/** The device's day, read again whenever the app returns to the front. */
+/** The current date in the device's time zone. */
 export function useToday(): string {
-  return useSyncExternalStore(subscribe, today);
+  return useClockValue(() => calendarDay(Date.now()));
 }

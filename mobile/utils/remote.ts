@@ -18,22 +18,25 @@ export type QueryState<Data> = Pick<
   "data" | "error" | "dataUpdatedAt" | "refetch"
 >;
 
-function problemOf(error: Error | null, online: boolean): Problem | null {
+function getProblem(error: Error | null, online: boolean): Problem | null {
   // A 400 here comes from a link whose id could never have existed.
   if (statusOf(error) === 404 || statusOf(error) === 400) return "gone";
   if (!online) return "offline";
   return error && "unreachable";
 }
 
+export function exceedsOfflineMaxAge(fetchedAt: number): boolean {
+  return Date.now() - fetchedAt > OFFLINE_MAX_AGE_MS;
+}
+
 export function toRemote<Data>(
   query: QueryState<Data>,
-  online: boolean,
+  { online, isExpired }: { online: boolean; isExpired: boolean },
 ): Remote<Data> {
-  const problem = problemOf(query.error, online);
-  const expired =
-    problem !== null && Date.now() - query.dataUpdatedAt > OFFLINE_MAX_AGE_MS;
+  const problem = getProblem(query.error, online);
+  const isDataHidden = problem === "gone" || (problem !== null && isExpired);
   return {
-    data: expired || problem === "gone" ? undefined : query.data,
+    data: isDataHidden ? undefined : query.data,
     problem,
     fetchedAt: query.dataUpdatedAt,
     refresh: query.refetch,

@@ -10,7 +10,7 @@ import { useIsFocused } from "expo-router";
 import { useAsRemote } from "hooks/useRemote";
 import { calendarDay } from "utils/dates";
 
-const byDay = ({ pages }: InfiniteData<Highlight[]>) => [
+const groupByDay = ({ pages }: InfiniteData<Highlight[]>) => [
   ...groupBy(pages.flat(), ({ publishedAt }) => calendarDay(publishedAt)),
 ];
 
@@ -18,25 +18,40 @@ export function useHighlightFeed() {
   const options = useRuntime().queries.highlights();
   const client = useQueryClient();
   const subscribed = useIsFocused();
-  const query = useInfiniteQuery({ ...options, subscribed, select: byDay });
+  const query = useInfiniteQuery({
+    ...options,
+    subscribed,
+    select: groupByDay,
+  });
+  const remote = useAsRemote(query);
+  const {
+    hasNextPage,
+    isError,
+    isFetching,
+    isFetchingNextPage,
+    isFetchNextPageError,
+    fetchNextPage,
+    refetch,
+  } = query;
 
-  // Unlike a refetch, this asks for the first page alone.
-  const startAgain = () =>
+  // `refetch` would request every loaded page.
+  const refetchFirstPage = () =>
     client.prefetchInfiniteQuery({ ...options, pages: 1, staleTime: 0 });
+
+  async function loadMore() {
+    // FlashList calls onEndReached again on every change, so a failed page waits for Retry.
+    if (!hasNextPage || isFetchingNextPage || isError) return;
+    // A refetch in progress replaces the pages, so it must finish first.
+    if (isFetching) await refetch({ cancelRefetch: false });
+    await fetchNextPage({ cancelRefetch: false });
+  }
 
   return {
     days: {
-      ...useAsRemote(query),
-      refresh: query.isFetchNextPageError ? query.fetchNextPage : startAgain,
+      ...remote,
+      refresh: isFetchNextPageError ? fetchNextPage : refetchFirstPage,
     },
-    loadingMore: query.isFetchingNextPage,
-    async loadMore() {
-      // The list reports its end again on every change, so a failed page waits for Retry.
-      if (!query.hasNextPage || query.isFetchingNextPage || query.isError)
-        return;
-      // A refresh under way replaces the pages, so the next one must follow it.
-      if (query.isFetching) await query.refetch({ cancelRefetch: false });
-      await query.fetchNextPage({ cancelRefetch: false });
-    },
+    loadingMore: isFetchingNextPage,
+    loadMore,
   };
 }

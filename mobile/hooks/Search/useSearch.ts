@@ -6,12 +6,13 @@ import {
 import { useQuery, type UseQueryOptions } from "@tanstack/react-query";
 import { useRuntime } from "contexts/RuntimeContext";
 import { useOnline } from "hooks/useOnline";
+import { useAsRemote } from "hooks/useRemote";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 import type { SearchKind } from "services/device/recentSearches";
 import { reportFailedWrite } from "services/toasts";
 import { statusOf } from "utils/http";
-import { toRemote, type Remote } from "utils/remote";
+import type { Remote } from "utils/remote";
 
 export interface Search<Found> {
   text: string;
@@ -24,7 +25,7 @@ export interface Search<Found> {
 
 function useResults<Found>(options: UseQueryOptions<Found[]>): Remote<Found[]> {
   const query = useQuery(options);
-  const remote = toRemote(query, useOnline());
+  const remote = useAsRemote(query);
   const status = statusOf(query.error) ?? 0;
   // A refusal reads as nothing found, but stays an error in the cache, so it is asked again.
   if (status >= 400 && status < 500)

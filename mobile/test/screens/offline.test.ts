@@ -69,6 +69,16 @@ describe("a list", () => {
     expect(leagueList()).toBeNull();
   });
 
+  test("expires between two visits on the same calendar day", async () => {
+    await launch("/leagues");
+    await goOffline();
+    await stayAwayFor(DAY - MINUTE);
+    expect(leagueList()).toBeVisible();
+
+    await stayAwayFor(2 * MINUTE);
+    expect(leagueList()).toBeNull();
+  });
+
   test("refreshes when the connection returns", async () => {
     await launch("/leagues");
     await relaunchOffline("/leagues", HOUR);

@@ -1,5 +1,5 @@
 import { AxiosError } from "axios";
-import { pairRemotes, toRemote } from "utils/remote";
+import { exceedsOfflineMaxAge, pairRemotes, toRemote } from "utils/remote";
 import { HOUR } from "../support/clock";
 
 describe("a copy of some content", () => {
@@ -21,7 +21,8 @@ describe("a copy of some content", () => {
         dataUpdatedAt: Date.now() - hours * HOUR,
         error: status && new AxiosError("", "", undefined, null, { status }),
       };
-      expect(toRemote(query, online)).toMatchObject({
+      const isExpired = exceedsOfflineMaxAge(query.dataUpdatedAt);
+      expect(toRemote(query, { online, isExpired })).toMatchObject({
         data: shown ? "copy" : undefined,
         problem,
       });
