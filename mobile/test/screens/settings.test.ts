@@ -127,14 +127,14 @@ describe("Rate", () => {
 });
 
 describe("Policy", () => {
-  const browser = () =>
+  const findWebView = () =>
     viewsWith("source").find(({ type }) => type === "WebView");
 
   beforeEach(() => launch());
 
   test("opens the service's page in the in-app browser, with no scripts", async () => {
     await chooseInSettings("Policy");
-    expect(browser().props).toMatchObject({
+    expect(findWebView().props).toMatchObject({
       source: { uri: `${API_URL}/policy?theme=light` },
       javaScriptEnabled: false,
     });
@@ -148,18 +148,34 @@ describe("Policy", () => {
     await trouble();
     await chooseInSettings("Policy");
     expect(text(words)).toBeVisible();
-    expect(browser()).toBeUndefined();
+    expect(findWebView()).toBeUndefined();
+  });
+
+  test("loads the page without waiting for the health check", async () => {
+    service.delay("/health", 5000);
+    await chooseInSettings("Policy");
+    expect(findWebView()).toBeDefined();
+  });
+
+  test("loads the page on Retry once the service has recovered", async () => {
+    service.mode = "failing";
+    await chooseInSettings("Policy");
+    service.recover();
+    await tap("Retry");
+    expect(findWebView()).toBeVisible();
   });
 
   test.each(["error", "httpError"])(
     "offers Retry after the page's own %s",
     async (failure) => {
       await chooseInSettings("Policy");
-      await happen(() => fireEvent(browser(), failure, { nativeEvent: {} }));
+      await happen(() =>
+        fireEvent(findWebView(), failure, { nativeEvent: {} }),
+      );
       expect(text(UNREACHABLE)).toBeVisible();
 
       await tap("Retry");
-      expect(browser()).toBeVisible();
+      expect(findWebView()).toBeVisible();
     },
   );
 });
