@@ -1,7 +1,7 @@
 import type { TableView } from "@centrespot/core/records/standing";
 import { forecast } from "./answers/forecast";
 import { highlightPage } from "./answers/highlights";
-import { byId, NotFound, search } from "./answers/lookUp";
+import { byId, NotFound, searchByName } from "./answers/lookUp";
 import {
   matchDetail,
   meetings,
@@ -30,7 +30,7 @@ type Route = (query: Query, ...ids: string[]) => unknown;
 /** A star stands for an id. The first pattern that fits answers. */
 const ROUTES: Record<string, Route> = {
   "/health": () => ({ status: "ok" }),
-  "/teams": ({ q, limit }) => search(teams, q, limit),
+  "/teams": ({ q, limit }) => searchByName(teams, q, limit),
   "/teams/*": (_, id) => byId(teams, id),
   "/teams/*/stats": ({ season }, id) => teamStats(id, season),
   "/teams/*/matches": (_, id) => teamMatches(id),
@@ -51,7 +51,7 @@ const ROUTES: Record<string, Route> = {
   "/highlights": ({ page, pageSize, after }) =>
     highlightPage(page, pageSize, after),
   "/highlights/*": (_, id) => byId(highlights, id),
-  "/players": ({ q, limit }) => search(players, q, limit),
+  "/players": ({ q, limit }) => searchByName(players, q, limit),
   "/players/*": (_, id) => playerDetail(id),
 };
 

@@ -1,7 +1,7 @@
 import { Loaded } from "components/Loaded";
 import { Page } from "components/Screen/Page";
 import { TabScreen } from "components/Screen/TabScreen";
-import { SeasonList } from "components/Seasons/SeasonList";
+import { FilterableSeasonList } from "components/Seasons/FilterableSeasonList";
 import { RowsSkeleton } from "components/Skeletons/shapes";
 import { useRuntime } from "contexts/RuntimeContext";
 import { useRemote } from "hooks/useRemote";
@@ -18,7 +18,7 @@ export default function LeaguesRoute() {
           </Page>
         }
       >
-        {(all) => <SeasonList leagues={all} />}
+        {(loadedLeagues) => <FilterableSeasonList leagues={loadedLeagues} />}
       </Loaded>
     </TabScreen>
   );

@@ -1,16 +1,20 @@
-import type { League } from "@centrespot/core/records/league";
+import type { League, Season } from "@centrespot/core/records/league";
 import { Crest } from "components/Crest";
-import { Message } from "components/Message";
 import { Row } from "components/Row";
 import { GroupedList } from "components/Screen/GroupedList";
 import { Text } from "components/Text";
+import type { ReactElement } from "react";
 import { links, open } from "utils/links";
 import { spoken } from "utils/words";
 
-export function SeasonList({ leagues }: { leagues: readonly League[] }) {
-  const seasons = leagues.flatMap((league) =>
-    league.seasons.map((season) => ({ ...season, league })),
-  );
+export type SeasonWithLeague = Season & { league: League };
+
+interface Props {
+  seasons: readonly SeasonWithLeague[];
+  empty: ReactElement;
+}
+
+export function SeasonList({ seasons, empty }: Props) {
   const current = seasons.filter(({ isCurrent }) => isCurrent);
   return (
     <GroupedList
@@ -22,13 +26,7 @@ export function SeasonList({ leagues }: { leagues: readonly League[] }) {
           items: seasons.filter(({ isCurrent }) => !isCurrent),
         },
       ]}
-      empty={
-        <Message
-          icon="trophy-outline"
-          title="No Data"
-          hint="No league has been published yet. Try again later."
-        />
-      }
+      empty={empty}
       renderItem={({ id, label, league }) => (
         <Row
           title={league.name}

@@ -1,5 +1,6 @@
 import { SEARCH_RESULT_LIMIT } from "@centrespot/core/limits";
 import { foldedWords } from "@centrespot/core/names/fold";
+import { matchesAllPrefixes } from "@centrespot/core/names/matchesAllPrefixes";
 import { searchSpellings } from "@centrespot/core/names/searchSpellings";
 
 export class NotFound extends Error {}
@@ -13,7 +14,7 @@ export function byId<Item extends { id: string }>(
   return found;
 }
 
-export function search<Item extends { name: string; shortName?: string }>(
+export function searchByName<Item extends { name: string; shortName?: string }>(
   items: readonly Item[],
   query = "",
   limit = SEARCH_RESULT_LIMIT,
@@ -25,9 +26,7 @@ export function search<Item extends { name: string; shortName?: string }>(
       const words = searchSpellings(`${name} ${shortName}`).flatMap(
         foldedWords,
       );
-      return prefixes.every((prefix) =>
-        words.some((word) => word.startsWith(prefix)),
-      );
+      return matchesAllPrefixes(words, prefixes);
     })
     .slice(0, limit);
 }
