@@ -2,6 +2,7 @@ import { eq } from "drizzle-orm";
 import { union } from "drizzle-orm/pg-core";
 import { isAnyOf } from "../db/bulk";
 import type { Transaction } from "../db/connection";
+import { seasons } from "../db/schema/competitions";
 import {
   playerCards,
   playerSeasons,
@@ -72,16 +73,16 @@ export async function findStalePlayerIds(
   return new Set([...changes.playerIds, ...affected.map(({ id }) => id)]);
 }
 
-/** The changed highlights, and those of matches in `staleSeasonIds`, whose credit may have changed. */
+/** The changed highlights, and those of a changed league, whose credit is on their card. */
 export async function findStaleHighlightIds(
   tx: Transaction,
   changes: Changes,
-  staleSeasonIds: ReadonlySet<string>,
 ): Promise<Set<string>> {
   const affected = await tx
     .select({ id: highlights.id })
     .from(highlights)
     .innerJoin(matches, eq(matches.id, highlights.matchId))
-    .where(isAnyOf(matches.seasonId, staleSeasonIds));
+    .innerJoin(seasons, eq(seasons.id, matches.seasonId))
+    .where(isAnyOf(seasons.leagueId, changes.leagueIds));
   return new Set([...changes.highlightIds, ...affected.map(({ id }) => id)]);
 }

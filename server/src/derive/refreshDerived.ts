@@ -34,7 +34,7 @@ export async function refreshDerived(
   const leagueIds = new Set(changes.leagueIds);
   const teamIds = new Set(changes.teamIds);
   const playerIds = await findStalePlayerIds(tx, changes);
-  const highlightIds = await findStaleHighlightIds(tx, changes, seasonIds);
+  const highlightIds = await findStaleHighlightIds(tx, changes);
 
   for (const batch of splitIntoBatches(seasonIds, SEASONS_PER_BATCH)) {
     const affected = await refreshSeasons(tx, batch);
