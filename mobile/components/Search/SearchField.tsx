@@ -1,9 +1,9 @@
-import { QUERY_MAX_LENGTH } from "@centrespot/core/limits";
 import { Button } from "components/Button";
-import { Field, type FieldProps } from "components/Field";
+import type { FieldProps } from "components/Field";
 import { Footnote } from "components/Footnote";
 import type { Search } from "hooks/Search/useSearch";
 import { useOnline } from "hooks/useOnline";
+import { QueryField } from "./QueryField";
 
 interface Props extends Pick<
   FieldProps,
@@ -16,17 +16,13 @@ export function SearchField({ search, ...field }: Props) {
   const online = useOnline();
   const submit = () => search.submit(search.text);
   return (
-    <Field
+    <QueryField
       {...field}
       value={search.text}
       error={search.error}
       onChangeText={search.type}
       onSubmitEditing={submit}
-      maxLength={QUERY_MAX_LENGTH}
       enterKeyHint="search"
-      autoCapitalize="none"
-      autoCorrect={false}
-      autoComplete="off"
       action={
         <Button
           title="Search"

@@ -1,9 +1,8 @@
-import { QUERY_MAX_LENGTH } from "@centrespot/core/limits";
 import { foldedWords } from "@centrespot/core/names/fold";
 import { matchesAllPrefixes } from "@centrespot/core/names/matchesAllPrefixes";
 import type { League } from "@centrespot/core/records/league";
-import { Field } from "components/Field";
 import { Message } from "components/Message";
+import { QueryField } from "components/Search/QueryField";
 import { SPACE } from "constants/theme";
 import { useAnnouncement } from "hooks/useAnnouncement";
 import { useColumn } from "hooks/useColumn";
@@ -51,16 +50,12 @@ export function FilterableSeasonList({
             paddingBottom: SPACE.inner,
           }}
         >
-          <Field
+          <QueryField
             label="Find a season"
             placeholder="League, country or year"
             value={filterText}
             onChangeText={setFilterText}
-            maxLength={QUERY_MAX_LENGTH}
             enterKeyHint="done"
-            autoCapitalize="none"
-            autoCorrect={false}
-            autoComplete="off"
           />
         </View>
       )}
